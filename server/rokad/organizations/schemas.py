@@ -52,9 +52,14 @@ class AdminDashboardResponse(BaseModel):
 
 
 class EmployeeDashboardResponse(BaseModel):
-    """Includes the active sites, which the expense form needs offline."""
+    """Includes the active sites, which the expense form needs offline.
+
+    `recent_expense_ids` lists the latest submissions that `balance` already counts, so the
+    app does not subtract a draft again when the response to its submit request was lost.
+    """
 
     balance: Money
+    recent_expense_ids: list[UUID]
     effective_threshold: Money
     is_low_balance: bool
     month_start: dt.date
