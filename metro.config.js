@@ -1,11 +1,13 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const path = require('node:path');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const escapeRegExp = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+// The Python environment and build output hold thousands of files that Metro need not watch.
+const blockList = ['server', 'out', 'vendor'].map(
+  name => new RegExp(`^${escapeRegExp(path.join(__dirname, name, path.sep))}`),
+);
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {blockList},
+});

@@ -1,0 +1,22 @@
+import NetInfo from '@react-native-community/netinfo';
+import axios from 'axios';
+
+import type {Connectivity, Network} from '../network';
+
+export function createConnectivity(): Connectivity {
+  // The default probe polls a Google address. The app's own requests show reachability.
+  NetInfo.configure({reachabilityShouldRun: () => false});
+  return {
+    subscribe: listener =>
+      // An unknown state (null) counts as connected, so that requests are attempted.
+      NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+  };
+}
+
+export function createNetwork(): Network {
+  return {
+    // React Native's XMLHttpRequest streams a `{uri}` form part from disk.
+    httpAdapter: axios.getAdapter('xhr'),
+    createWebSocket: url => new WebSocket(url),
+  };
+}
