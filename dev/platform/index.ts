@@ -1,0 +1,60 @@
+import axios from 'axios';
+
+import {version} from '../../package.json';
+import type {Platform} from '../../src/platform';
+import type {Connectivity} from '../../src/platform/network';
+import {FakeBilling} from '../../test/fakes/billing';
+import {SERVER_URL} from '../serverUrl';
+import {files, sharing} from './files';
+import {permissions} from './permissions';
+import {photoLoader, photoPicker, photoResizer} from './photos';
+import {createPushGateway, systemAlerts} from './push';
+import {
+  createBrowserStorage,
+  KEY_VALUE_STORAGE_PREFIX,
+  SECURE_STORAGE_PREFIX,
+} from './storage';
+
+const connectivity: Connectivity = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    const notifyListener = (): void => listener(navigator.onLine);
+    window.addEventListener('online', notifyListener, {
+      signal: controller.signal,
+    });
+    window.addEventListener('offline', notifyListener, {
+      signal: controller.signal,
+    });
+    notifyListener();
+    return () => controller.abort();
+  },
+};
+
+export const browserPlatform: Platform = {
+  appInfo: {
+    version,
+    devicePlatform: 'android',
+    defaultServerUrl: SERVER_URL,
+    allowsHttp: true,
+  },
+  billing: new FakeBilling(),
+  charts: {
+    loadSurface: async () => (await import('./ChartSurface')).ChartSurface,
+  },
+  connectivity,
+  crashReporter: {recordError: error => window.reportError(error)},
+  createPushGateway,
+  files,
+  keyValueStorage: createBrowserStorage(KEY_VALUE_STORAGE_PREFIX),
+  network: {
+    httpAdapter: axios.getAdapter('xhr'),
+    createWebSocket: url => new WebSocket(url),
+  },
+  permissions,
+  photoLoader,
+  photoPicker,
+  photoResizer,
+  secureStorage: createBrowserStorage(SECURE_STORAGE_PREFIX),
+  sharing,
+  systemAlerts,
+};
