@@ -7,7 +7,6 @@ const nativeOnlyPackages = [
   '@react-native-firebase/app',
   '@react-native-firebase/crashlytics',
   '@wuba/react-native-echarts',
-  'react-native-device-info',
   'react-native-image-picker',
   'react-native-permissions',
   'react-native-sensitive-info',
@@ -92,6 +91,10 @@ module.exports = {
   },
   overrides: [
     {
+      files: ['*.mjs'],
+      parserOptions: {ecmaVersion: 'latest', sourceType: 'module'},
+    },
+    {
       files: ['*.ts', '*.tsx'],
       rules: {
         '@typescript-eslint/ban-ts-comment': 'error',
@@ -127,7 +130,10 @@ module.exports = {
         ],
       },
     },
-    {files: ['dev/**', 'test/**'], env: {browser: true, node: true}},
+    {
+      files: ['dev/**', 'scripts/**', 'test/**'],
+      env: {browser: true, node: true},
+    },
     {files: ['test/**'], env: {jest: true}},
   ],
 };

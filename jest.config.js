@@ -1,6 +1,9 @@
 const untranspiledPackages = [
   'react-native[^/]*',
   '@react-native[^/]*',
+  '@bam.tech',
+  '@dr.pogodin',
+  '@notifee',
   '@react-navigation',
   '@reduxjs',
   '@rneui',
@@ -33,10 +36,10 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  // Tests that render (.tsx) run as both platforms; the others run once.
+  // Screen tests (.tsx) and adapter tests run as both platforms; the others run once.
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),
-    createProject('android', ['**/*.test.tsx']),
+    createProject('android', ['**/*.test.tsx', '**/test/native/**/*.test.ts']),
   ],
   // The first test of a file includes the transformation of React Native.
   testTimeout: 120_000,
