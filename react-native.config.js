@@ -3,7 +3,7 @@ const path = require('node:path');
 
 // Firebase's iOS build phases fail without this file, so its pods are linked only when it exists.
 const hasIosFirebaseConfig = existsSync(
-  path.join(__dirname, 'ios/Rokad/GoogleService-Info.plist'),
+  path.join(__dirname, 'ios/GoogleService-Info.plist'),
 );
 
 module.exports = {
