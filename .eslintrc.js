@@ -135,5 +135,7 @@ module.exports = {
       env: {browser: true, node: true},
     },
     {files: ['test/**'], env: {jest: true}},
+    // Playwright reads a fixture's dependencies from its destructuring pattern.
+    {files: ['test/e2e/**'], rules: {'no-empty-pattern': 'off'}},
   ],
 };

@@ -7,6 +7,8 @@ import axios, {
 } from 'axios';
 import {URL as NodeUrl} from 'node:url';
 
+import {matchRoute} from '../support/matchRoute';
+
 export interface RecordedRequest {
   method: string;
   path: string;
@@ -53,13 +55,6 @@ const unhandledRoutes: string[] = [];
 
 export function takeUnhandledRoutes() {
   return unhandledRoutes.splice(0);
-}
-
-/** Returns the path parameters, or null when `route` ('GET /members/{id}') does not match. */
-function matchRoute(route: string, request: RecordedRequest) {
-  const pattern = route.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)');
-  const match = `${request.method} ${request.path}`.match(`^${pattern}$`);
-  return match && {...match.groups};
 }
 
 function parseRequest(config: InternalAxiosRequestConfig): RecordedRequest {
