@@ -71,6 +71,7 @@ module.exports = {
     '/server',
     '/coverage',
     '/vendor',
+    '/src/api/generated.ts',
   ],
   reportUnusedDisableDirectives: true,
   settings: {

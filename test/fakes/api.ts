@@ -111,6 +111,12 @@ export class FakeApi {
     return this;
   }
 
+  /** Registers a reply that any other registration overrides. */
+  addDefault(route: string, reply: Reply) {
+    this.handlers.push({route, reply});
+    return this;
+  }
+
   /** Queues a reply for one request, ahead of those registered with `on`. */
   once(route: string, reply: Reply) {
     this.singleUseHandlers.push({route, reply});
@@ -141,7 +147,7 @@ export class FakeApi {
       candidate => candidate !== handler,
     );
     return typeof handler.reply === 'function'
-      ? handler.reply({...request, params: matchRoute(handler.route, request)})
+      ? handler.reply({...request, params: matchRoute(handler.route, request)!})
       : handler.reply;
   }
 }

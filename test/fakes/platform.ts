@@ -130,9 +130,9 @@ export function createFakePlatform() {
       emitTap: alertTaps.emit,
       dismissAll: jest.fn(async () => {}),
     },
-  } satisfies Platform;
+  };
 
-  return {...platform, api, pushGateway, sockets};
+  return {...(platform satisfies Platform), api, pushGateway, sockets};
 }
 
 export type FakePlatform = ReturnType<typeof createFakePlatform>;
