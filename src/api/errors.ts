@@ -1,6 +1,7 @@
 import {isAxiosError} from 'axios';
 
 import {DownloadError} from '../platform/files';
+import type {FieldError} from './generated';
 
 /** The one shape of a failed request. It is serializable, so the store can hold it. */
 export interface ApiError {
@@ -37,13 +38,14 @@ const CODE_BY_STATUS: Record<number, string> = {
   401: 'invalid_session',
   402: 'plan_expired',
   404: 'not_found',
-  413: 'request_too_large',
+  413: 'body_too_large',
   429: 'rate_limited',
 };
 
 /** Describes a response that has no error body of ours, such as a proxy's page. */
 function describeStatus(status: number): ApiError {
-  const defaultCode = status >= 500 ? 'server_error' : 'unexpected_response';
+  const defaultCode =
+    status >= 500 ? 'service_unavailable' : 'unexpected_response';
   return createApiError(CODE_BY_STATUS[status] ?? defaultCode, status);
 }
 
@@ -64,8 +66,9 @@ function describeResponse(status: number, data: unknown): ApiError {
   if (!isObject(body) || typeof body.code !== 'string') {
     return describeStatus(status);
   }
-  const fieldErrors = (body.field_errors ?? {}) as ApiError['fieldErrors'];
-  return {status, code: body.code, fieldErrors};
+  const fieldErrors = (body.field_errors ?? []) as FieldError[];
+  const entries = fieldErrors.map(({field, code}) => [field, code]);
+  return {status, code: body.code, fieldErrors: Object.fromEntries(entries)};
 }
 
 /** Normalizes anything that a request or `unwrap()` rejects with. */

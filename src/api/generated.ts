@@ -1,79 +1,89 @@
-import { baseApi as api } from "./baseApi";
+import {baseApi as api} from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
-  endpoints: (build) => ({
+  endpoints: build => ({
     requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/auth/request`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.codeRequest,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/auth/verify`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.codeVerification,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     revokeSession: build.mutation<
       RevokeSessionApiResponse,
       RevokeSessionApiArg
     >({
-      query: () => ({ url: `/auth/logout`, method: "POST" }),
+      query: () => ({url: `/auth/logout`, method: 'POST'}),
+      invalidatesTags: ['ServerData'],
     }),
     getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
-      query: () => ({ url: `/me` }),
+      query: () => ({url: `/me`}),
+      providesTags: ['ServerData', 'Account'],
     }),
     updateAccount: build.mutation<
       UpdateAccountApiResponse,
       UpdateAccountApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/me`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.accountUpdate,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     createOrganization: build.mutation<
       CreateOrganizationApiResponse,
       CreateOrganizationApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/organizations`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.organizationCreate,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     getOrganization: build.query<
       GetOrganizationApiResponse,
       GetOrganizationApiArg
     >({
-      query: () => ({ url: `/organization` }),
+      query: () => ({url: `/organization`}),
+      providesTags: ['ServerData'],
     }),
     updateOrganization: build.mutation<
       UpdateOrganizationApiResponse,
       UpdateOrganizationApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/organization`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.organizationUpdate,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     getAdminDashboard: build.query<
       GetAdminDashboardApiResponse,
       GetAdminDashboardApiArg
     >({
-      query: () => ({ url: `/dashboard` }),
+      query: () => ({url: `/dashboard`}),
+      providesTags: ['ServerData'],
     }),
     getEmployeeDashboard: build.query<
       GetEmployeeDashboardApiResponse,
       GetEmployeeDashboardApiArg
     >({
-      query: () => ({ url: `/dashboard/employee` }),
+      query: () => ({url: `/dashboard/employee`}),
+      providesTags: ['ServerData'],
     }),
     listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/members`,
         params: {
           role: queryArg.role,
@@ -82,65 +92,73 @@ const injectedRtkApi = api.injectEndpoints({
           limit: queryArg.limit,
         },
       }),
+      providesTags: ['ServerData'],
     }),
     createMember: build.mutation<CreateMemberApiResponse, CreateMemberApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/members`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.memberCreate,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     getMember: build.query<GetMemberApiResponse, GetMemberApiArg>({
-      query: (queryArg) => ({ url: `/members/${queryArg.memberId}` }),
+      query: queryArg => ({url: `/members/${queryArg.memberId}`}),
+      providesTags: ['ServerData'],
     }),
     updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/members/${queryArg.memberId}`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.memberUpdate,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     deleteMember: build.mutation<DeleteMemberApiResponse, DeleteMemberApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/members/${queryArg.memberId}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
+      invalidatesTags: ['ServerData'],
     }),
     resendInvite: build.mutation<ResendInviteApiResponse, ResendInviteApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/members/${queryArg.memberId}/invite`,
-        method: "POST",
+        method: 'POST',
       }),
+      invalidatesTags: ['ServerData'],
     }),
     updateMembership: build.mutation<
       UpdateMembershipApiResponse,
       UpdateMembershipApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/membership`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.membershipUpdate,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     listMemberTimeline: build.query<
       ListMemberTimelineApiResponse,
       ListMemberTimelineApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/members/${queryArg.memberId}/timeline`,
         params: {
-          from: queryArg["from"],
+          from: queryArg['from'],
           to: queryArg.to,
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
       }),
+      providesTags: ['ServerData'],
     }),
     listDayTimeline: build.query<
       ListDayTimelineApiResponse,
       ListDayTimelineApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/timeline`,
         params: {
           date: queryArg.date,
@@ -148,12 +166,13 @@ const injectedRtkApi = api.injectEndpoints({
           limit: queryArg.limit,
         },
       }),
+      providesTags: ['ServerData'],
     }),
     listCashAssignments: build.query<
       ListCashAssignmentsApiResponse,
       ListCashAssignmentsApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cash-assignments`,
         params: {
           member: queryArg.member,
@@ -161,373 +180,411 @@ const injectedRtkApi = api.injectEndpoints({
           limit: queryArg.limit,
         },
       }),
+      providesTags: ['ServerData'],
     }),
     createCashAssignment: build.mutation<
       CreateCashAssignmentApiResponse,
       CreateCashAssignmentApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cash-assignments`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.cashAssignmentCreate,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     createCashReturn: build.mutation<
       CreateCashReturnApiResponse,
       CreateCashReturnApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cash-returns`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.cashReturnCreate,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     getCashAssignment: build.query<
       GetCashAssignmentApiResponse,
       GetCashAssignmentApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cash-assignments/${queryArg.cashAssignmentId}`,
       }),
+      providesTags: ['ServerData'],
     }),
     correctCashAssignment: build.mutation<
       CorrectCashAssignmentApiResponse,
       CorrectCashAssignmentApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cash-assignments/${queryArg.cashAssignmentId}/correct`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.cashCorrectionCreate,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     confirmCashAssignment: build.mutation<
       ConfirmCashAssignmentApiResponse,
       ConfirmCashAssignmentApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cash-assignments/${queryArg.cashAssignmentId}/confirm`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.cashConfirmation,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     createCashRequest: build.mutation<
       CreateCashRequestApiResponse,
       CreateCashRequestApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cash-requests`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.cashRequestCreate,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     declineCashRequest: build.mutation<
       DeclineCashRequestApiResponse,
       DeclineCashRequestApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cash-requests/${queryArg.cashRequestId}/decline`,
-        method: "POST",
+        method: 'POST',
       }),
+      invalidatesTags: ['ServerData'],
     }),
     cancelCashRequest: build.mutation<
       CancelCashRequestApiResponse,
       CancelCashRequestApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/cash-requests/${queryArg.cashRequestId}/cancel`,
-        method: "POST",
+        method: 'POST',
       }),
+      invalidatesTags: ['ServerData'],
     }),
     listExpenses: build.query<ListExpensesApiResponse, ListExpensesApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/expenses`,
         params: {
           status: queryArg.status,
           member: queryArg.member,
           site: queryArg.site,
           category: queryArg.category,
-          from: queryArg["from"],
+          from: queryArg['from'],
           to: queryArg.to,
           sort: queryArg.sort,
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
       }),
+      providesTags: ['ServerData'],
     }),
     createExpense: build.mutation<
       CreateExpenseApiResponse,
       CreateExpenseApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/expenses`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.expenseCreate,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     approveExpenses: build.mutation<
       ApproveExpensesApiResponse,
       ApproveExpensesApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/expense-approvals`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.bulkApproval,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     getExpense: build.query<GetExpenseApiResponse, GetExpenseApiArg>({
-      query: (queryArg) => ({ url: `/expenses/${queryArg.expenseId}` }),
+      query: queryArg => ({url: `/expenses/${queryArg.expenseId}`}),
+      providesTags: ['ServerData'],
     }),
     updateExpense: build.mutation<
       UpdateExpenseApiResponse,
       UpdateExpenseApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/expenses/${queryArg.expenseId}`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.expenseUpdate,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     submitExpense: build.mutation<
       SubmitExpenseApiResponse,
       SubmitExpenseApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/expenses/${queryArg.expenseId}/submit`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.expenseSubmission,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     approveExpense: build.mutation<
       ApproveExpenseApiResponse,
       ApproveExpenseApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/expenses/${queryArg.expenseId}/approve`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.expenseVersion,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     rejectExpense: build.mutation<
       RejectExpenseApiResponse,
       RejectExpenseApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/expenses/${queryArg.expenseId}/reject`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.expenseRejection,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     reopenExpense: build.mutation<
       ReopenExpenseApiResponse,
       ReopenExpenseApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/expenses/${queryArg.expenseId}/reopen`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.expenseVersion,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     withdrawExpense: build.mutation<
       WithdrawExpenseApiResponse,
       WithdrawExpenseApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/expenses/${queryArg.expenseId}/withdraw`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.expenseVersion,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     listExpenseHistory: build.query<
       ListExpenseHistoryApiResponse,
       ListExpenseHistoryApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/expenses/${queryArg.expenseId}/history`,
         params: {
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
       }),
+      providesTags: ['ServerData'],
     }),
     uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/expenses/${queryArg.expenseId}/photos`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.bodyUploadPhoto,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/photos/${queryArg.photoId}`,
         params: {
           size: queryArg.size,
         },
       }),
+      providesTags: ['ServerData'],
     }),
     listSites: build.query<ListSitesApiResponse, ListSitesApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/sites`,
         params: {
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
       }),
+      providesTags: ['ServerData'],
     }),
     createSite: build.mutation<CreateSiteApiResponse, CreateSiteApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/sites`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.siteCreate,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     updateSite: build.mutation<UpdateSiteApiResponse, UpdateSiteApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/sites/${queryArg.siteId}`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.siteUpdate,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     listNotifications: build.query<
       ListNotificationsApiResponse,
       ListNotificationsApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/notifications`,
         params: {
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
       }),
+      providesTags: ['ServerData'],
     }),
     markNotificationsRead: build.mutation<
       MarkNotificationsReadApiResponse,
       MarkNotificationsReadApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/notifications/read`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.notificationsRead,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     registerDevice: build.mutation<
       RegisterDeviceApiResponse,
       RegisterDeviceApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/devices`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.deviceRegistration,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     getReport: build.query<GetReportApiResponse, GetReportApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/reports`,
         params: {
-          from: queryArg["from"],
+          from: queryArg['from'],
           to: queryArg.to,
           member: queryArg.member,
           site: queryArg.site,
           status: queryArg.status,
         },
       }),
+      providesTags: ['ServerData'],
     }),
     exportWorkbook: build.query<
       ExportWorkbookApiResponse,
       ExportWorkbookApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/reports/export`,
         params: {
-          from: queryArg["from"],
+          from: queryArg['from'],
           to: queryArg.to,
           member: queryArg.member,
           site: queryArg.site,
           status: queryArg.status,
         },
       }),
+      providesTags: ['ServerData'],
     }),
     exportBills: build.query<ExportBillsApiResponse, ExportBillsApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/reports/bills`,
         params: {
-          from: queryArg["from"],
+          from: queryArg['from'],
           to: queryArg.to,
           member: queryArg.member,
           site: queryArg.site,
           status: queryArg.status,
         },
       }),
+      providesTags: ['ServerData'],
     }),
     getStatement: build.query<GetStatementApiResponse, GetStatementApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/reports/statement`,
         params: {
-          from: queryArg["from"],
+          from: queryArg['from'],
           to: queryArg.to,
           member: queryArg.member,
         },
       }),
+      providesTags: ['ServerData'],
     }),
     getCalendar: build.query<GetCalendarApiResponse, GetCalendarApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/reports/calendar`,
         params: {
-          from: queryArg["from"],
+          from: queryArg['from'],
           to: queryArg.to,
         },
       }),
+      providesTags: ['ServerData'],
     }),
     verifySubscription: build.mutation<
       VerifySubscriptionApiResponse,
       VerifySubscriptionApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/subscriptions/verify`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.receiptVerification,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     getOperatorContact: build.query<
       GetOperatorContactApiResponse,
       GetOperatorContactApiArg
     >({
-      query: () => ({ url: `/operator-contact` }),
+      query: () => ({url: `/operator-contact`}),
+      providesTags: ['ServerData'],
     }),
     listDeletionRequests: build.query<
       ListDeletionRequestsApiResponse,
       ListDeletionRequestsApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/deletion-requests`,
         params: {
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
       }),
+      providesTags: ['ServerData'],
     }),
     createDeletionRequest: build.mutation<
       CreateDeletionRequestApiResponse,
       CreateDeletionRequestApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/deletion-requests`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.deletionRequestCreate,
       }),
+      invalidatesTags: ['ServerData'],
     }),
     cancelDeletionRequest: build.mutation<
       CancelDeletionRequestApiResponse,
       CancelDeletionRequestApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/deletion-requests/${queryArg.deletionRequestId}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
+      invalidatesTags: ['ServerData'],
     }),
   }),
   overrideExisting: false,
 });
-export { injectedRtkApi as generatedApi };
+export {injectedRtkApi as generatedApi};
 export type RequestCodeApiResponse = unknown;
 export type RequestCodeApiArg = {
   codeRequest: CodeRequest;
@@ -852,7 +909,7 @@ export type ErrorResponse = {
   detail: string;
   field_errors?: FieldError[] | null;
 };
-export type Language = "en" | "hi";
+export type Language = 'en' | 'hi';
 export type CodeRequest = {
   email: string;
   language?: Language;
@@ -864,8 +921,8 @@ export type CodeVerification = {
   email: string;
   code: string;
 };
-export type Role = "admin" | "employee";
-export type PlanStatus = "trial" | "active" | "expired";
+export type Role = 'admin' | 'employee';
+export type PlanStatus = 'trial' | 'active' | 'expired';
 export type OrganizationResponse = {
   id: string;
   name: string;
@@ -877,7 +934,7 @@ export type OrganizationResponse = {
   subscription_expires_at: string | null;
   is_closing: boolean;
 };
-export type DeletionStatus = "open" | "done";
+export type DeletionStatus = 'open' | 'done';
 export type DeletionRequestResponse = {
   id: string;
   member_id: string | null;
@@ -926,7 +983,7 @@ export type AdminDashboardResponse = {
   oldest_pending_date: string | null;
   unread_count: number;
 };
-export type CashRequestStatus = "open" | "fulfilled" | "declined" | "cancelled";
+export type CashRequestStatus = 'open' | 'fulfilled' | 'declined' | 'cancelled';
 export type CashRequestResponse = {
   id: string;
   member_id: string;
@@ -1012,9 +1069,9 @@ export type MembershipUpdate = {
   email_alerts?: boolean | null;
 };
 export type Category =
-  "travel" | "materials" | "food" | "tools" | "fuel" | "other";
+  'travel' | 'materials' | 'food' | 'tools' | 'fuel' | 'other';
 export type ExpenseStatus =
-  "draft_local" | "pending" | "approved" | "rejected" | "withdrawn";
+  'draft_local' | 'pending' | 'approved' | 'rejected' | 'withdrawn';
 export type ExpenseEntry = {
   id: string;
   member_id: string;
@@ -1030,9 +1087,9 @@ export type ExpenseEntry = {
   site_name: string | null;
   cover_photo_id: string | null;
   is_possible_duplicate: boolean;
-  type: "expense";
+  type: 'expense';
 };
-export type CashKind = "assignment" | "return";
+export type CashKind = 'assignment' | 'return';
 export type CashEntry = {
   id: string;
   member_id: string;
@@ -1044,7 +1101,7 @@ export type CashEntry = {
   note: string;
   confirmed_at: string | null;
   created_at: string;
-  type: "cash";
+  type: 'cash';
 };
 export type PageUnionExpenseEntryCashEntry = {
   items: (ExpenseEntry | CashEntry)[];
@@ -1139,7 +1196,7 @@ export type PageExpenseListItem = {
   items: ExpenseListItem[];
   next_cursor: string | null;
 };
-export type ExpenseSort = "newest_date" | "oldest_submission";
+export type ExpenseSort = 'newest_date' | 'oldest_submission';
 export type ExpenseDraftResponse = {
   id: string;
   member_id: string;
@@ -1162,11 +1219,11 @@ export type ExpenseCreate = {
   id: string;
 };
 export type BulkApprovalOutcome =
-  | "approved"
-  | "version_conflict"
-  | "possible_duplicate"
-  | "not_pending"
-  | "not_found";
+  | 'approved'
+  | 'version_conflict'
+  | 'possible_duplicate'
+  | 'not_pending'
+  | 'not_found';
 export type BulkApprovalResult = {
   id: string;
   outcome: BulkApprovalOutcome;
@@ -1189,7 +1246,7 @@ export type PhotoResponse = {
 };
 export type DuplicateResponse = {
   id: string;
-  match: "photo" | "amount_and_date";
+  match: 'photo' | 'amount_and_date';
   member_name: string;
   amount: string;
   date: string;
@@ -1255,15 +1312,15 @@ export type ExpenseRejection = {
   reason: string;
 };
 export type ExpenseAction =
-  | "submitted"
-  | "edited"
-  | "resubmitted"
-  | "approved"
-  | "rejected"
-  | "reopened"
-  | "withdrawn";
+  | 'submitted'
+  | 'edited'
+  | 'resubmitted'
+  | 'approved'
+  | 'rejected'
+  | 'reopened'
+  | 'withdrawn';
 export type ExpenseChange = {
-  field: "amount" | "category" | "date" | "note" | "site" | "photos";
+  field: 'amount' | 'category' | 'date' | 'note' | 'site' | 'photos';
   before: string | null;
   after: string | null;
 };
@@ -1284,7 +1341,7 @@ export type BodyUploadPhoto = {
   file: Blob;
   id?: string | null;
 };
-export type PhotoSize = "full" | "thumbnail";
+export type PhotoSize = 'full' | 'thumbnail';
 export type PageSiteResponse = {
   items: SiteResponse[];
   next_cursor: string | null;
@@ -1298,19 +1355,19 @@ export type SiteUpdate = {
   active?: boolean | null;
 };
 export type NotificationType =
-  | "expense_submitted"
-  | "expense_updated"
-  | "expense_approved"
-  | "expense_rejected"
-  | "expense_reopened"
-  | "expense_withdrawn"
-  | "low_balance"
-  | "cash_assigned"
-  | "cash_returned"
-  | "cash_corrected"
-  | "cash_requested"
-  | "cash_request_declined"
-  | "deletion_requested";
+  | 'expense_submitted'
+  | 'expense_updated'
+  | 'expense_approved'
+  | 'expense_rejected'
+  | 'expense_reopened'
+  | 'expense_withdrawn'
+  | 'low_balance'
+  | 'cash_assigned'
+  | 'cash_returned'
+  | 'cash_corrected'
+  | 'cash_requested'
+  | 'cash_request_declined'
+  | 'deletion_requested';
 export type NotificationResponse = {
   id: string;
   type: NotificationType;
@@ -1334,7 +1391,7 @@ export type UnreadCountResponse = {
 export type NotificationsRead = {
   ids?: string[] | null;
 };
-export type DevicePlatform = "android" | "ios";
+export type DevicePlatform = 'android' | 'ios';
 export type DeviceRegistration = {
   token: string;
   platform: DevicePlatform;
@@ -1393,7 +1450,7 @@ export type DailyTotal = {
 export type CalendarResponse = {
   items: DailyTotal[];
 };
-export type Store = "app_store" | "play_store";
+export type Store = 'app_store' | 'play_store';
 export type ReceiptVerification = {
   store: Store;
   receipt: string;

@@ -1,6 +1,5 @@
 export type ServerUrlResult =
-  | {url: string}
-  | {errorCode: 'server_url_invalid' | 'server_url_insecure'};
+  {url: string} | {errorCode: 'server_url_invalid' | 'server_url_insecure'};
 
 const SERVER_URL_PATTERN =
   /^(?:(https?):\/\/)?([a-z\d](?:[a-z\d.-]*[a-z\d])?|\[[\da-f:]+\])(?::(\d{1,5}))?((?:\/[\w.~-]+)*)\/*$/i;

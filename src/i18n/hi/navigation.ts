@@ -1,3 +1,56 @@
 import type {navigation as english} from '../en/navigation';
 
-export const navigation: typeof english = {};
+export const navigation: typeof english = {
+  tabs: {
+    Home: 'होम',
+    ReviewQueue: 'जाँच',
+    Calendar: 'कैलेंडर',
+    Reports: 'रिपोर्ट',
+    Settings: 'सेटिंग',
+  },
+  titles: {
+    SignIn: 'साइन इन',
+    ServerAddress: 'सर्वर का पता',
+    CreateBusiness: 'बिज़नेस बनाएँ',
+    AccessEnded: 'खाता बंद है',
+    MemberForm: 'कर्मचारी जोड़ें',
+    EmployeeDetail: 'कर्मचारी',
+    Admins: 'एडमिन',
+    AssignCash: 'कैश दें',
+    ReturnCash: 'कैश वापस लें',
+    CashDetail: 'कैश की जानकारी',
+    CorrectCash: 'रकम सुधारें',
+    RequestCash: 'कैश माँगें',
+    ExpenseForm: 'खर्च जोड़ें',
+    ExpenseDetail: 'खर्च',
+    SyncQueue: 'भेजना बाकी',
+    ExpenseReview: 'खर्च की जाँच',
+    ExpenseHistory: 'बदलावों का ब्योरा',
+    DuplicateComparison: 'खर्चों की तुलना',
+    PhotoViewer: 'बिल की फ़ोटो',
+    ReportExpenses: 'खर्च',
+    Statement: 'हिसाब',
+    Notifications: 'सूचनाएँ',
+    Subscribe: 'प्लान लें',
+    Profile: 'आपकी प्रोफ़ाइल',
+    BusinessSettings: 'बिज़नेस',
+    Sites: 'साइट',
+    DataDeletion: 'डेटा मिटाने का अनुरोध',
+  },
+  reviewTabLabel: 'जाँच, {{pendingCount}} बाकी',
+  switcher: {
+    title: 'आपके बिज़नेस',
+    create: 'बिज़नेस बनाएँ',
+    accessEnded: 'खाता बंद है',
+    offline: 'दूसरा बिज़नेस खोलने के लिए इंटरनेट चालू करें।',
+  },
+  signOut: {
+    action: 'साइन आउट',
+    title: 'साइन आउट करें?',
+    message: 'फिर साइन इन करने के लिए ई-मेल पर आया कोड लगेगा।',
+    unsentDrafts_one:
+      '{{count}} खर्च अभी भेजा नहीं गया है। वह इस फ़ोन में रहेगा और यहाँ फिर साइन इन करने पर भेजा जाएगा।',
+    unsentDrafts_other:
+      '{{count}} खर्च अभी भेजे नहीं गए हैं। वे इस फ़ोन में रहेंगे और यहाँ फिर साइन इन करने पर भेजे जाएँगे।',
+  },
+};

@@ -1,0 +1,4 @@
+export * from './errorMessages';
+export * from './errors';
+export * from './generated';
+export * from './pagedEndpoints';
