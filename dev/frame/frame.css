@@ -19,7 +19,7 @@ main {
   height: min(844px, 100% - 20px);
   overflow: hidden;
   border: 10px solid #050506;
-  border-radius: 30px;
+  border-radius: 24px;
   box-shadow: 0 16px 48px #0004;
 }
 iframe {

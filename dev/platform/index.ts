@@ -2,9 +2,9 @@ import axios from 'axios';
 
 import {version} from '../../package.json';
 import type {Platform} from '../../src/platform';
-import type {Connectivity} from '../../src/platform/network';
 import {FakeBilling} from '../../test/fakes/billing';
 import {SERVER_URL} from '../serverUrl';
+import {connectivity} from './connectivity';
 import {files, sharing} from './files';
 import {permissions} from './permissions';
 import {photoLoader, photoPicker, photoResizer} from './photos';
@@ -14,21 +14,6 @@ import {
   KEY_VALUE_STORAGE_PREFIX,
   SECURE_STORAGE_PREFIX,
 } from './storage';
-
-const connectivity: Connectivity = {
-  subscribe(listener) {
-    const controller = new AbortController();
-    const notifyListener = (): void => listener(navigator.onLine);
-    window.addEventListener('online', notifyListener, {
-      signal: controller.signal,
-    });
-    window.addEventListener('offline', notifyListener, {
-      signal: controller.signal,
-    });
-    notifyListener();
-    return () => controller.abort();
-  },
-};
 
 export const browserPlatform: Platform = {
   appInfo: {

@@ -1,6 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 
+import {AIRPLANE_MODE_STORAGE_KEY} from '../../../dev/platform/connectivity';
 import {DENIED_PERMISSIONS_STORAGE_KEY} from '../../../dev/platform/permissions';
 import {
   ALERT_TAP_CHANNEL,
@@ -100,10 +101,18 @@ export async function goOffline(page: Page) {
     route.fulfill({response: await route.fetch()}),
   );
   await page.context().setOffline(true);
+  await page.evaluate(
+    key => localStorage.setItem(key, 'on'),
+    AIRPLANE_MODE_STORAGE_KEY,
+  );
 }
 
 export async function goOnline(page: Page) {
   await page.context().setOffline(false);
+  await page.evaluate(key => {
+    localStorage.removeItem(key);
+    window.dispatchEvent(new Event('online'));
+  }, AIRPLANE_MODE_STORAGE_KEY);
 }
 
 /** Returns the system alerts that this device has shown, oldest first. */
