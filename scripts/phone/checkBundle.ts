@@ -29,6 +29,7 @@ function buildBundle(platform: PhonePlatform): string {
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
+    `--assets-dest=${directory}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   );

@@ -12,6 +12,15 @@ export interface LoadedBundle {
 
 type ModuleFactory = (...args: unknown[]) => void;
 
+/** These libraries call native code on import, so they get exports that accept any use. */
+const NATIVE_LIBRARY_PATTERN = /^node_modules\/react-native[^/]*\//;
+const inertExports: object = new Proxy(() => inertExports, {
+  get: () => inertExports,
+});
+
+/** Metro calls a factory with (global, require, importDefault, importAll, module, ...). */
+const MODULE_ARGUMENT_INDEX = 4;
+
 /** Defines a Metro bundle's modules in a Node.js context, without starting the app. */
 export function loadBundle(bundlePath: string): LoadedBundle {
   const code = readFileSync(bundlePath, 'utf8').replace(/^__r\(\d+\);$/gm, '');
@@ -37,7 +46,13 @@ export function loadBundle(bundlePath: string): LoadedBundle {
     dependencyIds.set(id, Object.values(dependencies));
     const recordEvaluation: ModuleFactory = (...args) => {
       evaluatedPaths.add(getPath(id));
-      factory(...args);
+      if (NATIVE_LIBRARY_PATTERN.test(getPath(id))) {
+        Object.assign(args[MODULE_ARGUMENT_INDEX] as object, {
+          exports: inertExports,
+        });
+      } else {
+        factory(...args);
+      }
     };
     defineModule(recordEvaluation, id, dependencies);
   };

@@ -1,9 +1,3 @@
-import {
-  getCrashlytics,
-  recordError,
-  type Crashlytics,
-} from '@react-native-firebase/crashlytics';
-
 import type {CrashReporter} from '../crashReporter';
 
 const STACK_FRAME_PATTERN = /^\s+at .+:\d+:\d+\)?$/;
@@ -22,17 +16,20 @@ function redactError(error: unknown): Error {
   return redacted;
 }
 
-function findCrashlytics(): Crashlytics | null {
+/** Returns null in a build that has no Firebase configuration file. */
+function loadCrashlytics(): CrashReporter | null {
   try {
-    return getCrashlytics();
+    // The import throws on iOS, where Firebase is then not linked; getCrashlytics() throws on Android.
+    const library: typeof import('@react-native-firebase/crashlytics') = require('@react-native-firebase/crashlytics');
+    const crashlytics = library.getCrashlytics();
+    return {recordError: error => library.recordError(crashlytics, error)};
   } catch {
-    // The build has no Firebase configuration file.
     return null;
   }
 }
 
 export function createCrashReporter(): CrashReporter {
-  const crashlytics = __DEV__ ? null : findCrashlytics();
+  const crashlytics = __DEV__ ? null : loadCrashlytics();
   if (!crashlytics) {
     return {recordError: () => undefined};
   }
@@ -41,5 +38,5 @@ export function createCrashReporter(): CrashReporter {
   ErrorUtils.setGlobalHandler((error, isFatal) =>
     reportUncaughtError(redactError(error), isFatal),
   );
-  return {recordError: error => recordError(crashlytics, redactError(error))};
+  return {recordError: error => crashlytics.recordError(redactError(error))};
 }
