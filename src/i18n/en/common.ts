@@ -56,6 +56,7 @@ export const common = {
   },
   states: {
     loading: 'Loading',
+    retryNextPage: 'Could not load more. Try again',
     errorTitle: 'Could not load this',
     offlineTitle: 'You are offline',
     offlineMessage: 'Connect to the internet and try again.',

@@ -58,6 +58,7 @@ export const common: typeof english = {
   },
   states: {
     loading: 'लोड हो रहा है',
+    retryNextPage: 'और लोड नहीं हो सका। फिर कोशिश करें',
     errorTitle: 'लोड नहीं हो सका',
     offlineTitle: 'इंटरनेट नहीं है',
     offlineMessage: 'इंटरनेट चालू करके फिर कोशिश करें।',

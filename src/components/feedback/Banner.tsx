@@ -1,0 +1,83 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {
+  radius,
+  sizes,
+  spacing,
+  TONE_COLORS,
+  useTheme,
+  type Tone,
+} from '../../theme';
+import type {Action} from '../basics/Button';
+import {Icon, type IconName} from '../basics/Icon';
+import {Text} from '../basics/Text';
+import {TextLink} from '../basics/TextLink';
+
+const TONE_ICONS: Record<Tone, IconName> = {
+  primary: 'information-outline',
+  neutral: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+};
+
+interface BannerProps {
+  tone: Tone;
+  message: string;
+  title?: string;
+  icon?: IconName;
+  action?: Action;
+}
+
+export function Banner({
+  tone,
+  message,
+  title,
+  icon = TONE_ICONS[tone],
+  action,
+}: BannerProps): ReactElement {
+  const {colors} = useTheme().theme;
+  const {foreground, background} = TONE_COLORS[tone];
+  return (
+    <View style={[styles.banner, {backgroundColor: colors[background]}]}>
+      <Icon name={icon} size={22} color={foreground} />
+      <View accessible role="alert" aria-live="polite" style={styles.body}>
+        {title !== undefined && (
+          <Text variant="label" color={foreground}>
+            {title}
+          </Text>
+        )}
+        <Text color={foreground}>{message}</Text>
+      </View>
+      {action && (
+        <TextLink {...action} color={foreground} style={styles.action} />
+      )}
+    </View>
+  );
+}
+
+export function OfflineBanner({message}: {message?: string}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Banner
+      tone="neutral"
+      icon="cloud-off-outline"
+      message={message ?? t('states.offlineCached')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.card,
+  },
+  body: {flex: 1, paddingVertical: spacing.md},
+  action: {maxWidth: '40%'},
+});

@@ -1,0 +1,90 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {spacing, type Tone} from '../../theme';
+import {IconAvatar} from '../basics/Avatar';
+import {Button, type Action} from '../basics/Button';
+import {Card} from '../basics/Card';
+import type {IconName} from '../basics/Icon';
+import {Text} from '../basics/Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: Action;
+  tone?: Tone;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  tone,
+}: EmptyStateProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <IconAvatar icon={icon} tone={tone} size={96} />
+      <View style={styles.text}>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        )}
+      </View>
+      {action && <Button {...action} style={styles.action} />}
+    </Card>
+  );
+}
+
+interface ErrorStateProps {
+  message?: string;
+  isOffline?: boolean;
+  onRetry: () => unknown;
+}
+
+export function ErrorState({
+  message,
+  isOffline,
+  onRetry,
+}: ErrorStateProps): ReactElement {
+  const {t} = useTranslation();
+  const action: Action = {
+    label: t('actions.retry'),
+    icon: 'refresh',
+    onPress: onRetry,
+  };
+  return isOffline ? (
+    <EmptyState
+      icon="cloud-off-outline"
+      tone="neutral"
+      title={t('states.offlineTitle')}
+      message={t('states.offlineMessage')}
+      action={action}
+    />
+  ) : (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={t('states.errorTitle')}
+      message={message}
+      action={action}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xl * 2,
+  },
+  text: {alignSelf: 'stretch', gap: spacing.xs},
+  action: {alignSelf: 'stretch', marginTop: spacing.sm},
+});

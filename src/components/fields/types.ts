@@ -1,0 +1,7 @@
+import type {Control, FieldPath, FieldValues} from 'react-hook-form';
+
+export interface FieldProps<Values extends FieldValues> {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+  label: string;
+}

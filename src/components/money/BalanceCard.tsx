@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {makeStyles} from '../../theme';
+import {convertToPaise, type Paise} from '../../utils';
+import {Card} from '../basics/Card';
+import {Divider} from '../basics/Divider';
+import {Text} from '../basics/Text';
+import {Amount} from './Amount';
+import {StatRow, type Stat} from './StatRow';
+
+interface BalanceCardProps {
+  label: string;
+  /** Paise, or the API's decimal string. */
+  amount: Paise | string;
+  /** A sentence under the figure, such as the explanation of a negative balance. */
+  caption?: string;
+  stats?: Stat[];
+}
+
+/** Blue, unless the amount is negative: red is unreadable on blue. */
+export function BalanceCard({
+  label,
+  amount,
+  caption,
+  stats = [],
+}: BalanceCardProps): ReactElement {
+  const styles = useStyles();
+  const isNegative = convertToPaise(amount) < 0;
+  const figureColor = isNegative ? 'danger' : 'onPrimary';
+  return (
+    <Card style={!isNegative && styles.filled}>
+      <View accessible>
+        <Text
+          variant="small"
+          color={isNegative ? 'textSecondary' : 'onPrimary'}>
+          {label}
+        </Text>
+        <Amount value={amount} variant="balance" color={figureColor} />
+        {caption !== undefined && <Text color={figureColor}>{caption}</Text>}
+      </View>
+      {stats.length > 0 && (
+        <>
+          <Divider color={isNegative ? 'divider' : 'primaryDivider'} />
+          <StatRow stats={stats} isOnPrimary={!isNegative} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  filled: {backgroundColor: colors.primary},
+}));

@@ -1,0 +1,47 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {spacing, type ColorName} from '../../theme';
+import {Text} from '../basics/Text';
+
+export interface Stat {
+  label: string;
+  value: string;
+  color?: ColorName;
+}
+
+interface StatRowProps {
+  stats: Stat[];
+  isOnPrimary?: boolean;
+}
+
+/** Labelled figures in equal columns. A figure that is too wide moves to the next line whole. */
+export function StatRow({
+  stats,
+  isOnPrimary = false,
+}: StatRowProps): ReactElement {
+  const minWidth = `${100 / stats.length - 1}%` as const;
+  return (
+    <View style={styles.row}>
+      {stats.map(({label, value, color}) => (
+        <View accessible key={label} style={[styles.stat, {minWidth}]}>
+          <Text
+            variant={isOnPrimary ? 'small' : 'caption'}
+            color={isOnPrimary ? 'onPrimary' : 'textSecondary'}>
+            {label}
+          </Text>
+          <Text
+            variant={isOnPrimary ? 'section' : 'label'}
+            color={isOnPrimary ? 'onPrimary' : color}>
+            {value}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm},
+  stat: {maxWidth: '100%', paddingRight: spacing.sm},
+});
