@@ -58,7 +58,6 @@ export function createApiClient({
     timeout: REQUEST_TIMEOUT_MS,
     // Serializes an array as `status=a&status=b`.
     paramsSerializer: {indexes: null},
-    transitional: {clarifyTimeoutError: true},
   });
 
   return {

@@ -1,4 +1,4 @@
-import {isAxiosError} from 'axios';
+import {AxiosError, isAxiosError} from 'axios';
 
 import {DownloadError} from '../platform/files';
 import type {FieldError} from './generated';
@@ -88,5 +88,7 @@ export function toApiError(error: unknown): ApiError {
   if (error.response) {
     return describeResponse(error.response.status, error.response.data);
   }
-  return createApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'network');
+  return createApiError(
+    error.code === AxiosError.ECONNABORTED ? 'timeout' : 'network',
+  );
 }

@@ -76,35 +76,39 @@ export function restoreHomeSnapshot(): AppThunk<Promise<void>> {
     if (!membership || snapshot.organizationId !== organizationId) {
       return;
     }
-    const entries = [
-      adminDashboard &&
-        ({
-          endpointName: 'getAdminDashboard',
-          arg: undefined,
-          value: adminDashboard,
-        } as const),
-      employees &&
-        ({
-          endpointName: 'members',
-          arg: EMPLOYEE_FILTERS,
-          value: toFirstPage(employees),
-        } as const),
-      employeeDashboard &&
-        ({
-          endpointName: 'getEmployeeDashboard',
-          arg: undefined,
-          value: employeeDashboard,
-        } as const),
-      timeline &&
-        ({
-          endpointName: 'memberTimeline',
-          arg: {memberId: membership.id},
-          value: toFirstPage(timeline),
-        } as const),
-    ];
-    dispatch(
-      api.util.upsertQueryEntries(entries.filter(entry => entry !== undefined)),
-    );
+    const {upsertQueryEntries} = api.util;
+    if (adminDashboard && employees) {
+      dispatch(
+        upsertQueryEntries([
+          {
+            endpointName: 'getAdminDashboard',
+            arg: undefined,
+            value: adminDashboard,
+          },
+          {
+            endpointName: 'members',
+            arg: EMPLOYEE_FILTERS,
+            value: toFirstPage(employees),
+          },
+        ]),
+      );
+    }
+    if (employeeDashboard && timeline) {
+      dispatch(
+        upsertQueryEntries([
+          {
+            endpointName: 'getEmployeeDashboard',
+            arg: undefined,
+            value: employeeDashboard,
+          },
+          {
+            endpointName: 'memberTimeline',
+            arg: {memberId: membership.id},
+            value: toFirstPage(timeline),
+          },
+        ]),
+      );
+    }
   };
 }
 
