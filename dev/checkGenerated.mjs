@@ -1,19 +1,19 @@
 import {execSync} from 'node:child_process';
-import {readFileSync} from 'node:fs';
+import {readFileSync, writeFileSync} from 'node:fs';
 
-const generatedPaths = ['server/openapi.json', 'src/api/generated.ts'];
-const readFiles = () => generatedPaths.map(path => readFileSync(path, 'utf8'));
+const files = ['server/openapi.json', 'src/api/generated.ts'].map(path => ({
+  path,
+  content: readFileSync(path, 'utf8'),
+}));
 
-const previousContents = readFiles();
-execSync('npm run --silent generate', {stdio: 'inherit'});
-const currentContents = readFiles();
-
-const stalePaths = generatedPaths.filter(
-  (_path, index) => previousContents[index] !== currentContents[index],
-);
-if (stalePaths.length > 0) {
-  process.stderr.write(
-    `Regenerated stale files: ${stalePaths.join(', ')}. Commit them.\n`,
-  );
-  process.exitCode = 1;
+try {
+  execSync('npm run --silent generate', {stdio: 'inherit'});
+  for (const {path, content} of files) {
+    if (readFileSync(path, 'utf8') !== content) {
+      process.stderr.write(`${path} is out of date. Run: npm run generate\n`);
+      process.exitCode = 1;
+    }
+  }
+} finally {
+  files.forEach(({path, content}) => writeFileSync(path, content));
 }

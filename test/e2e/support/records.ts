@@ -118,7 +118,7 @@ export async function reviewExpense(
 }
 
 export async function endTrial(admin: Member) {
-  await admin.api.post('/dev/end-trial', {
-    organization_id: admin.organizationId,
+  await admin.api.put(`/dev/organizations/${admin.organizationId}/trial-end`, {
+    trial_ends_at: '2020-01-01T00:00:00Z',
   });
 }
