@@ -22,7 +22,7 @@ export interface RecordedRequest {
 
 type RouteRequest = RecordedRequest & {params: Record<string, string>};
 type Handler = (request: RouteRequest) => unknown;
-type Reply = Handler | object | null;
+export type Reply = Handler | object | null;
 
 class ErrorReply {
   constructor(

@@ -1,0 +1,2 @@
+export {expectAccessibleControls} from './accessibility';
+export * from './renderApp';
