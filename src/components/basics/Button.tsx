@@ -67,7 +67,7 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled}
-      onPress={() => void run()}
+      onPress={() => run()}
       style={[
         styles.button,
         {backgroundColor: colors[background], borderColor: colors[border]},

@@ -18,7 +18,7 @@ export function Fab({label, onPress, icon = 'plus'}: Action): ReactElement {
   return (
     <Touchable
       aria-label={label}
-      onPress={() => void onPress()}
+      onPress={() => onPress()}
       style={[styles.button, {bottom}]}>
       <Icon name={icon} color="onPrimary" />
       <Text variant="section" color="onPrimary" maxFontSizeMultiplier={1.5}>

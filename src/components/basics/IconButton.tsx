@@ -23,7 +23,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => void onPress()}
+      onPress={() => onPress()}
       style={styles.button}>
       <Icon name={icon} color={color} />
     </Touchable>

@@ -37,7 +37,7 @@ export function TextLink({
       aria-label={accessibilityLabel}
       aria-busy={isRunning}
       disabled={disabled}
-      onPress={() => void run()}
+      onPress={() => run()}
       style={[styles.link, style]}>
       {isRunning && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isRunning && icon && <Icon name={icon} size={16} color={color} />}

@@ -1,26 +1,18 @@
 import {useRef, type ReactElement} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
-import {
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type TextInput,
-} from 'react-native';
+import {Pressable, StyleSheet, View, type TextInput} from 'react-native';
 
 import {spacing, type ColorName} from '../../theme';
 import {formatAmountInput, parseAmountInput} from '../../utils';
 import {Card} from '../basics/Card';
 import {Text} from '../basics/Text';
+import {useFittingFontSize} from '../money/useFittingFontSize';
 import {FieldError} from './FieldError';
 import {Input} from './Input';
 import type {FieldProps} from './types';
 
 const MAX_FONT_SIZE = 44;
-const MIN_FONT_SIZE = 20;
 const INPUT_OVERHANG = 32;
-const DIGIT_WIDTH_EM = 0.66;
-const HORIZONTAL_INSET = 2 * (spacing.md + spacing.lg);
 
 interface AmountFieldProps<
   Values extends FieldValues,
@@ -28,16 +20,6 @@ interface AmountFieldProps<
   hint?: string;
   hintColor?: ColorName;
   autoFocus?: boolean;
-}
-
-/** Returns the largest font size at which the rupee sign and `text` fit the card. */
-function getFontSize(text: string, windowWidth: number): number {
-  const fittingSize =
-    (windowWidth - HORIZONTAL_INSET) / ((text.length + 1) * DIGIT_WIDTH_EM);
-  return Math.max(
-    MIN_FONT_SIZE,
-    Math.min(MAX_FONT_SIZE, Math.floor(fittingSize)),
-  );
 }
 
 /** The large amount card at the top of a money form. */
@@ -55,7 +37,7 @@ export function AmountField<Values extends FieldValues>({
   } = useController({control, name});
   const inputRef = useRef<TextInput>(null);
   const text: string = field.value;
-  const fontSize = getFontSize(text, useWindowDimensions().width);
+  const fontSize = useFittingFontSize(`₹${text}`, MAX_FONT_SIZE);
   const font = {fontSize, lineHeight: MAX_FONT_SIZE * 1.4};
 
   // Grouping waits for blur: regrouping each keystroke would turn a mistyped "45,50" into 4,550.

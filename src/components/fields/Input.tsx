@@ -30,5 +30,5 @@ export function Input({
 }
 
 const styles = StyleSheet.create({
-  input: {minWidth: 0, padding: 0, outlineStyle: 'solid', outlineWidth: 0},
+  input: {minWidth: 0, padding: 0},
 });

@@ -1,13 +1,14 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {makeStyles} from '../../theme';
-import {convertToPaise, type Paise} from '../../utils';
+import {makeStyles, useTheme} from '../../theme';
+import {convertToPaise, formatMoney, type Paise} from '../../utils';
 import {Card} from '../basics/Card';
 import {Divider} from '../basics/Divider';
 import {Text} from '../basics/Text';
 import {Amount} from './Amount';
 import {StatRow, type Stat} from './StatRow';
+import {useFittingFontSize} from './useFittingFontSize';
 
 interface BalanceCardProps {
   label: string;
@@ -27,6 +28,11 @@ export function BalanceCard({
 }: BalanceCardProps): ReactElement {
   const styles = useStyles();
   const isNegative = convertToPaise(amount) < 0;
+  const {typography} = useTheme().theme;
+  const fontSize = useFittingFontSize(
+    formatMoney(amount),
+    typography.variants.balance.fontSize,
+  );
   const figureColor = isNegative ? 'danger' : 'onPrimary';
   return (
     <Card style={!isNegative && styles.filled}>
@@ -36,7 +42,12 @@ export function BalanceCard({
           color={isNegative ? 'textSecondary' : 'onPrimary'}>
           {label}
         </Text>
-        <Amount value={amount} variant="balance" color={figureColor} />
+        <Amount
+          style={{fontSize}}
+          value={amount}
+          variant="balance"
+          color={figureColor}
+        />
         {caption !== undefined && <Text color={figureColor}>{caption}</Text>}
       </View>
       {stats.length > 0 && (

@@ -43,5 +43,5 @@ export function StatRow({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm},
-  stat: {maxWidth: '100%', paddingRight: spacing.sm},
+  stat: {maxWidth: '100%', paddingRight: spacing.md},
 });

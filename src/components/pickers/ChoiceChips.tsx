@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {makeStyles, sizes, spacing} from '../../theme';
 import {Icon} from '../basics/Icon';
@@ -7,13 +7,16 @@ import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 import type {Option} from './OptionSheet';
 
+/** A 360 pt phone fits three columns at the default font scale. */
+const WINDOW_WIDTH_PER_COLUMN = 120;
+
 interface ChoiceChipsProps<Value> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
-  /** Lays chips out in equal columns where their labels fit. Without it, each is as wide as its label. */
+  /** The most equal columns to use; a narrow screen gets fewer. Without it, each is as wide as its label. */
   columnCount?: number;
 }
 
@@ -25,10 +28,13 @@ export function ChoiceChips<Value extends string | number>({
   columnCount,
 }: ChoiceChipsProps<Value>): ReactElement {
   const styles = useStyles();
+  const {width, fontScale} = useWindowDimensions();
+  const maxColumnCount =
+    Math.floor(width / (WINDOW_WIDTH_PER_COLUMN * fontScale)) || 1;
   const columnStyle =
     columnCount === undefined
       ? undefined
-      : ({flexGrow: 1, minWidth: `${Math.floor(100 / columnCount)}%`} as const);
+      : ({width: `${99.9 / Math.min(columnCount, maxColumnCount)}%`} as const);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => {
@@ -79,7 +85,7 @@ const useStyles = makeStyles(({colors}) => ({
     borderRadius: 20,
     backgroundColor: colors.neutralTint,
   },
-  columnChip: {paddingHorizontal: spacing.sm},
+  columnChip: {paddingHorizontal: spacing.xs},
   selected: {backgroundColor: colors.primary},
   label: {flexShrink: 1},
 }));

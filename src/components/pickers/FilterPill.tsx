@@ -22,7 +22,7 @@ export function FilterPill({
   return (
     <Touchable
       aria-label={`${name}, ${label}`}
-      onPress={() => void onPress()}
+      onPress={() => onPress()}
       style={styles.target}>
       <View style={styles.pill}>
         {icon && <Icon name={icon} size={18} color="link" />}

@@ -1,5 +1,6 @@
+import {Switch} from '@rneui/themed';
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, Switch, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {sizes, spacing, useTheme, type ColorName} from '../../theme';
 import {Icon, type IconName} from '../basics/Icon';
@@ -77,7 +78,7 @@ function LabelValueRow({
     <Touchable
       aria-label={[label, value, description].filter(Boolean).join(', ')}
       disabled={disabled}
-      onPress={() => void onPress()}
+      onPress={() => onPress()}
       style={styles.row}>
       {content}
     </Touchable>
@@ -125,8 +126,7 @@ export function SwitchRow({
           disabled={disabled}
           onValueChange={onChange}
           hitSlop={spacing.md}
-          thumbColor={colors.onPrimary}
-          trackColor={{true: colors.primary, false: colors.inputBorder}}
+          color={colors.primary}
         />
       }
     />

@@ -92,9 +92,7 @@ export function SwipeableRow({
         {...rowProps}
         accessibilityActions={actions.map(({label}) => ({name: label, label}))}
         onAccessibilityAction={({nativeEvent}) =>
-          void actions
-            .find(({label}) => label === nativeEvent.actionName)
-            ?.onPress()
+          actions.find(({label}) => label === nativeEvent.actionName)?.onPress()
         }
       />
     </Swipeable>
