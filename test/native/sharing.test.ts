@@ -1,3 +1,5 @@
+import {Platform} from 'react-native';
+
 import {sharing} from '../../src/platform/native/sharing';
 
 const mockOpenSheet = jest.fn();
@@ -29,7 +31,7 @@ describe.each([
   [
     'file',
     () => sharing.shareFile(file),
-    {urls: [file.uri], type: file.mimeType},
+    Platform.OS === 'ios' ? {urls: [file.uri]} : {url: file.uri},
   ],
   ['text', () => sharing.shareText('Join Rokad'), {message: 'Join Rokad'}],
 ])('sharing a %s', (_kind, share, expectedOptions) => {

@@ -13,7 +13,10 @@ import {sharing} from './sharing';
 import {createKeyValueStorage, createSecureStorage} from './storage';
 import {createSystemAlerts} from './systemAlerts';
 
-/** Installs process-wide handlers, so call it once. */
+/**
+ * Call once, while index.js is evaluated. It installs process-wide handlers,
+ * and after start-up Metro treats a failed require() of Firebase as fatal.
+ */
 export function createNativePlatform(): Platform {
   return {
     crashReporter: createCrashReporter(),
