@@ -2,7 +2,7 @@ import {useRef, type ReactElement} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
 import {Pressable, StyleSheet, View, type TextInput} from 'react-native';
 
-import {spacing, type ColorName} from '../../theme';
+import type {ColorName} from '../../theme';
 import {formatAmountInput, parseAmountInput} from '../../utils';
 import {Card} from '../basics/Card';
 import {Text} from '../basics/Text';
