@@ -13,6 +13,20 @@ jest.mock(
 
 configure({asyncUtilTimeout: 20_000});
 
+// RTK Query's cache expiry timers outlive an unmounted app, and would fire after
+// the test environment is torn down.
+const timers: ReturnType<typeof setTimeout>[] = [];
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(target, thisArgument, parameters) {
+    const timer = Reflect.apply(target, thisArgument, parameters);
+    timers.push(timer);
+    return timer;
+  },
+});
+const clearRealTimeout = clearTimeout;
+
+afterAll(() => timers.forEach(clearRealTimeout));
+
 // FlashList, navigation and RTK Query update on their own timers, so whether
 // React logs this warning depends on the machine's load.
 const ACT_WARNING_PATTERN = /^An update to .* was not wrapped in act/;
