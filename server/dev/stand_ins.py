@@ -129,3 +129,6 @@ class FakeReceiptVerifier:
             is_revoked=False,
             account_token=UUID(match.group(1)),
         )
+
+    async def acknowledge(self, store: Store, purchase: VerifiedPurchase) -> None:
+        pass

@@ -10,15 +10,13 @@ from rokad.core.columns import (
     text_column,
     timestamp_column,
 )
-from rokad.core.enums import (
-    DeletionStatus,
-)
+from rokad.core.enums import DeletionStatus
 
 DELETION_PERIOD = dt.timedelta(days=30)
 
 
 class DeletionRequest(SQLModel, table=True):
-    """`org_id` and `member_id` are null in the request of an account that has no membership."""
+    """`org_id` and `member_id` are null for an account with no membership or a deleted business."""
 
     __tablename__ = "deletion_request"
     __table_args__ = (

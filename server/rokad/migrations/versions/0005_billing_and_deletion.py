@@ -10,14 +10,16 @@ CREATE TABLE subscription (
     store text CHECK (store IN ('app_store', 'play_store')),
     purchase_id text,
     org_id uuid NOT NULL REFERENCES organization ON DELETE CASCADE,
-    receipt text NOT NULL,
     product_id text NOT NULL,
     expires_at timestamptz NOT NULL,
     is_revoked boolean NOT NULL,
+    replaced_purchase_id text,
+    needs_acknowledgement boolean NOT NULL,
     checked_at timestamptz NOT NULL,
     PRIMARY KEY (store, purchase_id)
 );
 CREATE INDEX subscription_org_idx ON subscription (org_id);
+CREATE INDEX subscription_replaced_idx ON subscription (replaced_purchase_id);
 
 CREATE TABLE deletion_request (
     id uuid PRIMARY KEY,
