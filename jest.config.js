@@ -21,7 +21,7 @@ function createProject(platform, testMatch) {
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
-    resolver: 'react-native-reanimated/jest/resolver',
+    resolver: '<rootDir>/test/support/jestResolver.js',
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch,
     setupFiles: [

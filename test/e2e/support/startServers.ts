@@ -2,8 +2,9 @@ import {expect} from '@playwright/test';
 import {execFileSync, spawn} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
-import {mkdirSync, openSync, readFileSync} from 'node:fs';
+import {mkdirSync, mkdtempSync, openSync, readFileSync, rmSync} from 'node:fs';
 import {createServer, type AddressInfo} from 'node:net';
+import {tmpdir} from 'node:os';
 import path from 'node:path';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../../..');
@@ -21,11 +22,16 @@ async function findFreePort() {
 /** The PGHOST, PGPORT and PGUSER variables select the PostgreSQL server. */
 function startApi() {
   const databaseName = `rokad_e2e_${randomBytes(4).toString('hex')}`;
+  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'rokad-e2e-'));
   mkdirSync(path.dirname(API_LOG_PATH), {recursive: true});
   const logDescriptor = openSync(API_LOG_PATH, 'w');
   const child = spawn('poetry', ['run', 'python', '-u', '-m', 'dev'], {
     cwd: path.join(ROOT_DIRECTORY, 'server'),
-    env: {...process.env, DATABASE_URL: `postgresql:///${databaseName}`},
+    env: {
+      ...process.env,
+      DATABASE_URL: `postgresql:///${databaseName}`,
+      TMPDIR: temporaryDirectory,
+    },
     stdio: ['ignore', logDescriptor, logDescriptor],
   });
   const exit = once(child, 'exit');
@@ -55,6 +61,7 @@ function startApi() {
     child.kill();
     await exit;
     execFileSync('dropdb', ['--force', '--if-exists', databaseName]);
+    rmSync(temporaryDirectory, {recursive: true});
   }
 
   return {waitUntilReady, stop};
