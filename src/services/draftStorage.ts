@@ -95,7 +95,9 @@ export function writeDraft(
 ): Promise<void> {
   return keyValueStorage.setItem(
     getKeyPrefix(owner) + draft.id,
-    JSON.stringify({version: FORMAT_VERSION, draft}),
+    JSON.stringify(
+      draftSchema.cast({version: FORMAT_VERSION, draft}, {stripUnknown: true}),
+    ),
   );
 }
 

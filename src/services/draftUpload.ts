@@ -77,7 +77,10 @@ export function classifyFailure({status, code}: ApiError): FailureKind {
   if (BLOCKED_STATUSES.includes(status)) {
     return 'blocked';
   }
-  return status >= 500 || TRANSIENT_STATUSES.includes(status)
+  // An answer from a proxy or a Wi-Fi portal says nothing about the draft.
+  return code === 'unexpected_response' ||
+    status >= 500 ||
+    TRANSIENT_STATUSES.includes(status)
     ? 'transient'
     : 'refused';
 }

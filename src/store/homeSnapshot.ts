@@ -23,13 +23,15 @@ const {
 export const EMPLOYEE_FILTERS = {role: 'employee'} as const;
 
 export function isHomeDataFulfilled(action: UnknownAction): boolean {
-  return isAnyOf(
+  const isFulfilled = isAnyOf(
     getAccount.matchFulfilled,
     getAdminDashboard.matchFulfilled,
     getEmployeeDashboard.matchFulfilled,
     members.matchFulfilled,
     memberTimeline.matchFulfilled,
-  )(action);
+  );
+  // A half-restored cache must not replace the snapshot that it comes from.
+  return isFulfilled(action) && action.meta.arg.startReason !== 'upsert';
 }
 
 export function storeHomeSnapshot(): AppThunk<Promise<void>> {
@@ -76,39 +78,29 @@ export function restoreHomeSnapshot(): AppThunk<Promise<void>> {
     if (!membership || snapshot.organizationId !== organizationId) {
       return;
     }
-    const {upsertQueryEntries} = api.util;
-    if (adminDashboard && employees) {
-      dispatch(
-        upsertQueryEntries([
-          {
-            endpointName: 'getAdminDashboard',
-            arg: undefined,
-            value: adminDashboard,
-          },
-          {
-            endpointName: 'members',
-            arg: EMPLOYEE_FILTERS,
-            value: toFirstPage(employees),
-          },
-        ]),
-      );
-    }
-    if (employeeDashboard && timeline) {
-      dispatch(
-        upsertQueryEntries([
-          {
-            endpointName: 'getEmployeeDashboard',
-            arg: undefined,
-            value: employeeDashboard,
-          },
-          {
-            endpointName: 'memberTimeline',
-            arg: {memberId: membership.id},
-            value: toFirstPage(timeline),
-          },
-        ]),
-      );
-    }
+    const {upsertQueryData} = api.util;
+    await Promise.all([
+      adminDashboard &&
+        dispatch(
+          upsertQueryData('getAdminDashboard', undefined, adminDashboard),
+        ),
+      employees &&
+        dispatch(
+          upsertQueryData('members', EMPLOYEE_FILTERS, toFirstPage(employees)),
+        ),
+      employeeDashboard &&
+        dispatch(
+          upsertQueryData('getEmployeeDashboard', undefined, employeeDashboard),
+        ),
+      timeline &&
+        dispatch(
+          upsertQueryData(
+            'memberTimeline',
+            {memberId: membership.id},
+            toFirstPage(timeline),
+          ),
+        ),
+    ]);
   };
 }
 

@@ -13,6 +13,13 @@ import {
 import {selectServerUrl} from './selectors';
 import {clearSession} from './sessionThunks';
 
+const STALE_MEMBERSHIP_CODES = [
+  'plan_expired',
+  'member_inactive',
+  'not_a_member',
+  'business_closing',
+];
+
 export type AppStore = Store<RootState> & {dispatch: AppDispatch};
 
 export function createStore(platform: Platform): AppStore {
@@ -23,13 +30,13 @@ export function createStore(platform: Platform): AppStore {
     return {serverUrl, token, organizationId};
   }
 
-  function handleApiError({status}: ApiError, {token}: Connection): void {
+  function handleApiError({status, code}: ApiError, {token}: Connection): void {
     if (token === null || token !== store.getState().session.token) {
       return;
     }
     if (status === 401) {
       store.dispatch(clearSession());
-    } else if (status === 402 || status === 403) {
+    } else if (STALE_MEMBERSHIP_CODES.includes(code)) {
       store.dispatch(api.util.invalidateTags(['Account']));
     }
   }

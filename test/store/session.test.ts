@@ -86,6 +86,16 @@ describe('requests', () => {
     expect(selectMembership(store.getState())?.active).toBe(false);
   });
 
+  test("a proxy's 403 on the account causes no request loop", async () => {
+    const {platform, store} = await launchAsEmployee();
+    platform.api.once('GET /me', createErrorReply(403, 'forbidden'));
+
+    store.dispatch(refreshServerData());
+    await runPendingWork();
+
+    expect(platform.api.getRequests('GET /me')).toHaveLength(2);
+  });
+
   test('a return to the foreground fetches the home screen again', async () => {
     const {platform, store} = await launchAsEmployee();
 
