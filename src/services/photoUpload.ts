@@ -17,7 +17,8 @@ export async function uploadPhoto(
 ): Promise<PhotoResponse> {
   const data = new FormData();
   data.append('id', photoId);
-  data.append('file', await files.createUploadPart(jpegUri));
+  // React Native's FormData also takes a URI descriptor, which the DOM's types omit.
+  data.append('file', (await files.createUploadPart(jpegUri)) as Blob);
   return apiClient.request(
     {
       method: 'POST',
