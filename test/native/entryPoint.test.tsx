@@ -142,12 +142,10 @@ test('the alert that launched the app opens its expense', async () => {
     notificationType: 'expense_submitted',
     refId: expense.id,
   };
-  jest
-    .mocked(notifee.getInitialNotification)
-    .mockResolvedValueOnce({
-      notification: {data},
-      pressAction: {id: 'default'},
-    });
+  jest.mocked(notifee.getInitialNotification).mockResolvedValueOnce({
+    notification: {data},
+    pressAction: {id: 'default'},
+  });
 
   await launchSignedIn();
 
