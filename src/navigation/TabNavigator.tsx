@@ -53,6 +53,7 @@ function useTabOptions(): (
       fontFamily: typography.fonts.Medium,
     },
     tabBarBadgeStyle: {
+      end: -8,
       color: colors.onPrimary,
       fontFamily: typography.fonts.SemiBold,
       fontSize: typography.variants.badge.fontSize,
