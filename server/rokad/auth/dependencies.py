@@ -37,6 +37,11 @@ def read_organization_id(request: Request) -> UUID | None:
         ) from error
 
 
+def read_client_ip(request: Request) -> str:
+    """Behind a proxy, uvicorn supplies the forwarded address if FORWARDED_ALLOW_IPS trusts it."""
+    return request.client.host if request.client else "unknown"
+
+
 @asynccontextmanager
 async def open_tenant_context(runtime: Runtime, actor: Actor) -> AsyncIterator[TenantContext]:
     async with open_tenant_session(

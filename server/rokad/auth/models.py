@@ -36,7 +36,7 @@ class AccountSession(SQLModel, table=True):
 
 
 class SignInCode(SQLModel, table=True):
-    """Only an address's latest code is valid. Earlier rows remain for the rate limits."""
+    """`code_hash` is null once the code is used or replaced. The row stays for the rate limits."""
 
     __tablename__ = "sign_in_code"
     __table_args__ = (
@@ -46,9 +46,8 @@ class SignInCode(SQLModel, table=True):
 
     id: UUID = Field(primary_key=True, default_factory=uuid4)
     email: str = text_column()
-    code_hash: str = text_column()
+    code_hash: str | None = text_column(default=None)
     language: Language = enum_column(Language)
     client_ip: str = text_column()
     attempt_count: int = 0
-    is_active: bool = True
     created_at: dt.datetime = timestamp_column()

@@ -51,11 +51,10 @@ CREATE INDEX account_session_account_idx ON account_session (account_id);
 CREATE TABLE sign_in_code (
     id uuid PRIMARY KEY,
     email text NOT NULL,
-    code_hash text NOT NULL,
+    code_hash text,
     language text NOT NULL CHECK (language IN ('en', 'hi')),
     client_ip text NOT NULL,
     attempt_count integer NOT NULL,
-    is_active boolean NOT NULL,
     created_at timestamptz NOT NULL
 );
 CREATE INDEX sign_in_code_email_idx ON sign_in_code (email, created_at);
@@ -139,7 +138,7 @@ CREATE POLICY edit ON member FOR UPDATE
 CREATE POLICY remove ON member FOR DELETE USING ((SELECT is_admin()));
 
 ALTER TABLE invite ENABLE ROW LEVEL SECURITY;
-GRANT SELECT, INSERT, UPDATE (next_attempt_at) ON invite TO rokad_app;
+GRANT SELECT, INSERT ON invite TO rokad_app;
 CREATE POLICY manage ON invite
     USING (org_id = (SELECT current_org_id()) AND (SELECT is_admin()))
     WITH CHECK (
