@@ -65,6 +65,7 @@ class DeviceToken(SQLModel, table=True):
         UniqueConstraint("member_id", "token"),
         tenant_foreign_key("member_id", "member", ondelete="CASCADE"),
         Index("device_token_session_idx", "session_id"),
+        Index("device_token_token_idx", "token"),
     )
 
     id: UUID = Field(primary_key=True, default_factory=uuid4)

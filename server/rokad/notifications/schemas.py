@@ -1,5 +1,5 @@
 import datetime as dt
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import BaseModel, Field
@@ -44,3 +44,15 @@ class UnreadCountResponse(BaseModel):
 class DeviceRegistration(RequestBody):
     token: OpaqueToken
     platform: DevicePlatform
+
+
+class SocketCredentials(RequestBody):
+    """The client's first WebSocket message."""
+
+    token: str
+    organization_id: UUID | None = None
+
+
+class NotificationMessage(BaseModel):
+    event: Literal["notification"] = "notification"
+    notification: NotificationResponse

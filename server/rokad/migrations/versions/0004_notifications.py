@@ -48,6 +48,7 @@ CREATE TABLE device_token (
     FOREIGN KEY (org_id, member_id) REFERENCES member (org_id, id) ON DELETE CASCADE
 );
 CREATE INDEX device_token_session_idx ON device_token (session_id);
+CREATE INDEX device_token_token_idx ON device_token (token);
 """
 
 POLICIES = """
