@@ -12,9 +12,9 @@ from rokad.core.columns import (
     text_column,
     timestamp_column,
 )
-from rokad.core.enums import (
-    CashKind,
-)
+from rokad.core.enums import CashKind
+
+BALANCE_SIGNS = {CashKind.ASSIGNMENT: 1, CashKind.RETURN: -1}
 
 
 class CashAssignment(SQLModel, table=True):

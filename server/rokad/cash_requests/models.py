@@ -12,9 +12,7 @@ from rokad.core.columns import (
     text_column,
     timestamp_column,
 )
-from rokad.core.enums import (
-    CashRequestStatus,
-)
+from rokad.core.enums import CashRequestStatus
 
 
 class CashRequest(SQLModel, table=True):

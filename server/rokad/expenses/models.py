@@ -13,11 +13,7 @@ from rokad.core.columns import (
     text_column,
     timestamp_column,
 )
-from rokad.core.enums import (
-    Category,
-    ExpenseAction,
-    ExpenseStatus,
-)
+from rokad.core.enums import Category, ExpenseAction, ExpenseStatus
 
 
 class Expense(SQLModel, table=True):

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import BaseModel, Field
+from pydantic import AfterValidator, BaseModel, Field
 
 from rokad.core.enums import Category, ExpenseAction, ExpenseStatus
 from rokad.core.fields import CalendarDate, Note, Reason
@@ -14,7 +14,11 @@ from rokad.photos.schemas import PhotoResponse
 MAX_ATTACHED_PHOTOS = 3
 MAX_BULK_APPROVALS = 100
 
-PhotoIds = Annotated[list[UUID], Field(min_length=1, max_length=MAX_ATTACHED_PHOTOS)]
+PhotoIds = Annotated[
+    list[UUID],
+    Field(min_length=1, max_length=MAX_ATTACHED_PHOTOS),
+    AfterValidator(lambda photo_ids: list(dict.fromkeys(photo_ids))),
+]
 
 
 class ExpenseSort(StrEnum):

@@ -4,11 +4,7 @@ from uuid import UUID
 from sqlalchemy import Index, text
 from sqlmodel import Field, SQLModel
 
-from rokad.core.columns import (
-    tenant_foreign_key,
-    text_column,
-    timestamp_column,
-)
+from rokad.core.columns import tenant_foreign_key, text_column, timestamp_column
 
 
 class ReceiptPhoto(SQLModel, table=True):

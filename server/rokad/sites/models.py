@@ -4,10 +4,7 @@ from uuid import UUID
 from sqlalchemy import Index, UniqueConstraint, text
 from sqlmodel import Field, SQLModel
 
-from rokad.core.columns import (
-    text_column,
-    timestamp_column,
-)
+from rokad.core.columns import text_column, timestamp_column
 
 
 class Site(SQLModel, table=True):

@@ -145,16 +145,24 @@ CREATE POLICY review ON expense FOR UPDATE
     USING ((SELECT is_admin()) AND status IN ('pending', 'approved', 'rejected'));
 
 -- The subqueries run under the policies of expense.
+CREATE FUNCTION can_edit_expense(expense_id uuid) RETURNS boolean
+LANGUAGE plpgsql STABLE SET search_path = public, pg_temp AS $$
+BEGIN
+    RETURN EXISTS (
+        SELECT FROM expense
+        WHERE id = expense_id AND member_id = current_member_id()
+            AND status IN ('draft_local', 'pending', 'rejected')
+    );
+END $$;
+
 ALTER TABLE receipt_photo ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT, DELETE, UPDATE (position, updated_at) ON receipt_photo TO rokad_app;
 CREATE POLICY tenant ON receipt_photo AS RESTRICTIVE USING (org_id = (SELECT current_org_id()));
 CREATE POLICY read ON receipt_photo FOR SELECT
     USING (EXISTS (SELECT FROM expense WHERE expense.id = expense_id));
-CREATE POLICY edit ON receipt_photo USING (EXISTS (
-    SELECT FROM expense
-    WHERE expense.id = expense_id AND member_id = (SELECT current_member_id())
-        AND status IN ('draft_local', 'pending', 'rejected')
-));
+CREATE POLICY add ON receipt_photo FOR INSERT WITH CHECK (can_edit_expense(expense_id));
+CREATE POLICY edit ON receipt_photo FOR UPDATE USING (can_edit_expense(expense_id));
+CREATE POLICY remove ON receipt_photo FOR DELETE USING (can_edit_expense(expense_id));
 
 ALTER TABLE expense_event ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT ON expense_event TO rokad_app;
@@ -174,4 +182,4 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.execute("DROP TABLE expense_event, receipt_photo, expense, site")
-    op.execute("DROP FUNCTION apply_expense_to_balance")
+    op.execute("DROP FUNCTION apply_expense_to_balance, can_edit_expense")

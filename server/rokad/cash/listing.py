@@ -1,0 +1,111 @@
+"""Reads assignments and returns, each with its corrections folded into one total."""
+
+import datetime as dt
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy.orm import aliased
+from sqlmodel import col
+
+from rokad.cash.errors import CashNotFoundError
+from rokad.cash.models import BALANCE_SIGNS, CashAssignment, CashReceipt
+from rokad.cash.schemas import (
+    CashAssignmentDetailResponse,
+    CashAssignmentResponse,
+    CashCorrectionResponse,
+)
+from rokad.core.context import Actor, TenantContext
+from rokad.core.pagination import Keyset, PageRequest
+from rokad.core.queries import fetch_row, fetch_rows
+from rokad.core.schemas import Page
+from rokad.members.models import Member
+
+NEWEST_DATE_FIRST = Keyset(
+    col(CashAssignment.date),
+    col(CashAssignment.created_at),
+    col(CashAssignment.id),
+    descending=True,
+)
+
+Correction = aliased(CashAssignment, name="correction")
+CORRECTS_ORIGINAL = col(Correction.original_id) == CashAssignment.id
+CORRECTION_SUM = select(func.coalesce(func.sum(Correction.amount), 0)).where(CORRECTS_ORIGINAL)
+CURRENT_REVISION = select(func.count()).where(CORRECTS_ORIGINAL).correlate_except(Correction)
+CONFIRMED_AT = select(col(CashReceipt.confirmed_at)).where(
+    col(CashReceipt.cash_assignment_id) == CashAssignment.id,
+    col(CashReceipt.revision) == CURRENT_REVISION.scalar_subquery(),
+)
+IS_HOLDER = col(Member.id) == CashAssignment.member_id
+
+SELECT_ORIGINALS = select(
+    col(CashAssignment.id),
+    col(CashAssignment.member_id),
+    col(CashAssignment.kind),
+    col(CashAssignment.date),
+    col(CashAssignment.note),
+    col(CashAssignment.created_at),
+    func.abs(CashAssignment.amount).label("original_amount"),
+    func.abs(col(CashAssignment.amount) + CORRECTION_SUM.scalar_subquery()).label("amount"),
+    CONFIRMED_AT.label("confirmed_at"),
+    select(col(Member.name)).where(IS_HOLDER).label("member_name"),
+).where(col(CashAssignment.original_id).is_(None))
+SELECT_ORIGINAL = SELECT_ORIGINALS.add_columns(
+    col(CashAssignment.created_by),
+    col(CashAssignment.created_by_name),
+    select(col(Member.balance)).where(IS_HOLDER).label("member_balance"),
+).where(col(CashAssignment.id) == bindparam("cash_id"))
+SELECT_CORRECTIONS = (
+    select(
+        col(CashAssignment.id),
+        col(CashAssignment.amount).label("difference"),
+        col(CashAssignment.note).label("reason"),
+        col(CashAssignment.created_by_name),
+        col(CashAssignment.created_at),
+    )
+    .where(col(CashAssignment.original_id) == bindparam("cash_id"))
+    .order_by(col(CashAssignment.revision))
+)
+
+
+def build_cash_query(
+    actor: Actor,
+    member_id: UUID | None,
+    from_date: dt.date | None = None,
+    to_date: dt.date | None = None,
+) -> Select[*tuple[Any, ...]]:
+    # The policies imply these first conditions, but the planner needs them to choose an index.
+    conditions = [col(CashAssignment.org_id) == actor.org_id]
+    if not actor.is_admin:
+        conditions.append(col(CashAssignment.member_id) == actor.member_id)
+    if member_id:
+        conditions.append(col(CashAssignment.member_id) == member_id)
+    if from_date:
+        conditions.append(col(CashAssignment.date) >= from_date)
+    if to_date:
+        conditions.append(col(CashAssignment.date) <= to_date)
+    return SELECT_ORIGINALS.where(*conditions)
+
+
+async def list_cash(
+    context: TenantContext, member_id: UUID | None, page: PageRequest
+) -> Page[CashAssignmentResponse]:
+    statement = NEWEST_DATE_FIRST.paginate(build_cash_query(context.actor, member_id), page)
+    rows, next_cursor = NEWEST_DATE_FIRST.split_page(await fetch_rows(context, statement), page)
+    items = [CashAssignmentResponse(**row._asdict()) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+async def get_cash_detail(context: TenantContext, cash_id: UUID) -> CashAssignmentDetailResponse:
+    """`corrections` are oldest first."""
+    original = await fetch_row(context, SELECT_ORIGINAL, cash_id=cash_id)
+    if original is None:
+        raise CashNotFoundError
+    corrections = []
+    total = original.original_amount
+    for row in await fetch_rows(context, SELECT_CORRECTIONS, cash_id=cash_id):
+        previous_total, total = total, total + row.difference * BALANCE_SIGNS[original.kind]
+        corrections.append(
+            CashCorrectionResponse(**row._asdict(), previous_amount=previous_total, amount=total)
+        )
+    return CashAssignmentDetailResponse(**original._asdict(), corrections=corrections)
