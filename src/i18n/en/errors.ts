@@ -26,6 +26,10 @@ export const errors = {
       'That code is wrong or has expired. Check it, or ask for a new one.',
     organization_required: 'Choose a business first.',
     invalid_receipt: 'The store could not confirm this purchase.',
+    malformed_request:
+      'The server did not understand this. Update Rokad and try again.',
+    method_not_allowed:
+      'The server did not understand this. Update Rokad and try again.',
     not_found: 'This record could not be found.',
     id_conflict:
       'This was already saved with other details. Go back and check it.',

@@ -2,7 +2,7 @@ import {api} from '../../../src/api';
 import type {Platform} from '../../../src/platform';
 import {createStore, type AppStore} from '../../../src/store';
 import {connectivityChanged} from '../../../src/store/connectivitySlice';
-import type {DraftInput} from '../../../src/store/draftThunks';
+import {saveDraft, type DraftInput} from '../../../src/store/draftThunks';
 import {restoreStoredState, signIn} from '../../../src/store/sessionThunks';
 import {createId, EMPLOYEE_ID} from '../../factories';
 import {createFakePlatform} from '../../fakes';
@@ -70,4 +70,20 @@ export function buildDraftInput({
 
 export function getDrafts(store: AppStore) {
   return store.getState().drafts.items;
+}
+
+export async function saveDraftsOffline(...inputs: DraftInput[]) {
+  const app = await launchAsEmployee();
+  app.platform.connectivity.setConnected(false);
+  await Promise.all(inputs.map(input => app.store.dispatch(saveDraft(input))));
+  async function reconnect() {
+    app.platform.connectivity.setConnected(true);
+    await runPendingWork();
+  }
+  /** Freezes the running store and starts another on the same storage. */
+  async function relaunch() {
+    app.store.replaceReducer(state => state!);
+    return launchStore(app.platform);
+  }
+  return {...app, reconnect, relaunch};
 }
