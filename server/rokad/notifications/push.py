@@ -32,7 +32,7 @@ async def _build_messages(database: Database, notification_ids: list[UUID]) -> l
     # The sender's row policies hide the recipients, so this reads as the owner.
     async with open_owner_session(database) as session:
         result = await session.exec(
-            select(Notification, Account.language)
+            select(Notification, col(Account.language))
             .join(Member, col(Member.id) == Notification.recipient_member_id)
             .join(Account, col(Account.id) == Member.user_id)
             .where(col(Notification.id).in_(notification_ids))

@@ -1,6 +1,7 @@
 """Which records a report covers."""
 
 import datetime as dt
+from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -8,10 +9,11 @@ from sqlalchemy import ColumnElement
 from sqlmodel import and_, col
 
 from rokad.cash.models import CashAssignment
-from rokad.core.enums import SPENT_STATUSES, ExpenseStatus
+from rokad.core.enums import SPENT_STATUSES, CashKind, ExpenseStatus
 from rokad.expenses.models import Expense
 
 IS_SPENT = col(Expense.status).in_(SPENT_STATUSES)
+IS_ASSIGNMENT = col(CashAssignment.kind) == CashKind.ASSIGNMENT
 
 
 @dataclass(frozen=True)
@@ -23,7 +25,7 @@ class ReportFilter:
     to_date: dt.date
     member_id: UUID | None = None
     site_id: UUID | None = None
-    statuses: tuple[ExpenseStatus, ...] = ()
+    statuses: Sequence[ExpenseStatus] = ()
 
     def match_expenses(self) -> ColumnElement[bool]:
         condition = and_(self._match_records(Expense), Expense.status != ExpenseStatus.DRAFT_LOCAL)

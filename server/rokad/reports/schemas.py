@@ -1,10 +1,25 @@
 import datetime as dt
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 
 from rokad.core.enums import Category, ExpenseStatus
+from rokad.core.fields import CalendarDate
 from rokad.core.money import Money
+
+
+class RangeQuery(BaseModel):
+    from_date: CalendarDate = Field(alias="from")
+    to_date: CalendarDate = Field(alias="to")
+
+
+class StatementQuery(RangeQuery):
+    member_id: UUID | None = Field(default=None, alias="member")
+
+
+class ReportQuery(StatementQuery):
+    site_id: UUID | None = Field(default=None, alias="site")
+    statuses: list[ExpenseStatus] | None = Field(default=None, alias="status")
 
 
 class GroupTotal(BaseModel):
