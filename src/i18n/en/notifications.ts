@@ -1,1 +1,13 @@
-export const notifications = {};
+export const notifications = {
+  markAllRead: 'Mark all as read',
+  markedAllRead: 'All marked as read',
+  unread: 'Unread',
+  emptyTitle: 'No notifications yet',
+  emptyMessage: {
+    admin: 'You are told here when your team spends or runs low on cash.',
+    employee: 'You are told here when you get cash or an expense is reviewed.',
+  },
+  emptyAction: 'Go to Home',
+  deniedTitle: 'Phone notifications are off',
+  deniedMessage: 'Alerts still appear here.',
+};

@@ -1,3 +1,15 @@
 import type {notifications as english} from '../en/notifications';
 
-export const notifications: typeof english = {};
+export const notifications: typeof english = {
+  markAllRead: 'सभी को पढ़ा हुआ करें',
+  markedAllRead: 'सभी सूचनाएँ पढ़ी हुई हो गईं',
+  unread: 'नई',
+  emptyTitle: 'अभी कोई सूचना नहीं',
+  emptyMessage: {
+    admin: 'टीम के खर्च करने या कैश कम होने की सूचना यहाँ मिलेगी।',
+    employee: 'कैश मिलने या खर्च की जाँच होने की सूचना यहाँ मिलेगी।',
+  },
+  emptyAction: 'होम पर जाएँ',
+  deniedTitle: 'फ़ोन की सूचनाएँ बंद हैं',
+  deniedMessage: 'सूचनाएँ यहाँ फिर भी दिखेंगी।',
+};
