@@ -7,9 +7,11 @@ from pathlib import Path
 
 import uvicorn
 
+from dev.demo.seed import prepare_demo
 from dev.preparation import prepare_database
-from dev.server import create_dev_app
+from dev.server import PrintingMailer, create_dev_app
 from dev.settings import create_local_settings
+from rokad.core.clock import Clock
 from rokad.core.request_logging import configure_logging
 
 
@@ -25,7 +27,9 @@ def run_server() -> None:
     configure_logging("WARNING")
     prepare_database(database_url)
     settings = create_local_settings(database_url, get_photo_directory(database_url))
-    uvicorn.run(create_dev_app(settings), host="127.0.0.1", port=port, log_config=None)
+    prepare_demo(settings)
+    app = create_dev_app(settings, Clock(), PrintingMailer())
+    uvicorn.run(app, host="127.0.0.1", port=port, log_config=None)
 
 
 if __name__ == "__main__":

@@ -1,10 +1,11 @@
-"""Creates and drops databases, through the `postgres` database of the same server."""
+"""Creates, empties and drops development and test databases."""
 
 import psycopg
 from psycopg import sql
-from sqlalchemy import make_url
+from sqlalchemy import Engine, make_url
 
 from rokad.core.database import build_libpq_url
+from rokad.tables import metadata
 
 
 def replace_database_name(database_url: str, name: str) -> str:
@@ -24,6 +25,12 @@ def drop_database(database_url: str) -> None:
     name = sql.Identifier(_get_database_name(database_url))
     with _connect_to_server(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
+def delete_all_rows(engine: Engine) -> None:
+    with engine.begin() as connection:
+        for table in reversed(metadata.sorted_tables):
+            connection.execute(table.delete())
 
 
 def _get_database_name(database_url: str) -> str:

@@ -29,7 +29,7 @@ class PrintingMailer(InMemoryMailer):
         print(f"E-mail to {email.recipient}: {summary}", flush=True)
 
 
-def create_dev_app(settings: Settings) -> FastAPI:
+def create_dev_app(settings: Settings, clock: Clock, mailer: InMemoryMailer) -> FastAPI:
     settings = settings.model_copy(
         update={
             "sign_in_hourly_limit_per_address_and_ip": HIGH_LIMIT,
@@ -37,8 +37,6 @@ def create_dev_app(settings: Settings) -> FastAPI:
             "sign_in_hourly_limit_per_ip": HIGH_LIMIT,
         }
     )
-    clock = Clock()
-    mailer = PrintingMailer()
     job_queue = InProcessJobQueue()
     push_gateway = RecordingPushGateway()
     job_queue.runtime = Runtime(

@@ -42,7 +42,7 @@ MEMBER_COLUMNS: list[Any] = [
     col(Member.user_id).is_not(None).label("has_joined"),
     col(Member.erased_at).is_not(None).label("is_erased"),
     select(func.count())
-    .where(belongs_to_member(Expense), IS_PENDING_EXPENSE)
+    .where(belongs_to_member(Expense), IS_PENDING_EXPENSE, col(Member.erased_at).is_(None))
     .label("pending_count"),
     LIST_SECTION,
     CashRequest,

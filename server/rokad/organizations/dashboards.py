@@ -37,13 +37,15 @@ async def get_admin_dashboard(context: TenantContext) -> AdminDashboardResponse:
         .where(Member.org_id == org_id, Member.role == Role.EMPLOYEE)
         .subquery()
     )
+    # An erased member's expenses are read-only, so nobody can review them.
     pending = (
         select(
             func.count().label("pending_count"),
             _sum_or_zero(col(Expense.amount)).label("pending_total"),
             func.min(Expense.date).label("oldest_pending_date"),
         )
-        .where(Expense.org_id == org_id, IS_PENDING_EXPENSE)
+        .join_from(Expense, Member, belongs_to_member(Expense))
+        .where(Expense.org_id == org_id, IS_PENDING_EXPENSE, col(Member.erased_at).is_(None))
         .subquery()
     )
     unread_count = build_unread_count(context.actor).label("unread_count")

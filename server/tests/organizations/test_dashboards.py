@@ -46,6 +46,12 @@ class TestAdminDashboard:
 
         assert fields == [2, "1280.00", "2026-05-31"]
 
+    def test_erased_members_expenses_are_not_pending(self, db, clock, factory, admin, employee):
+        factory.create_expense(employee)
+        db.update(Member, employee.id, erased_at=clock.now())
+
+        assert get_fields(admin, "/dashboard", "pending_count") == [0]
+
     def test_other_businesses_are_excluded(self, factory, employee, foreign_admin):
         factory.create_expense(employee)
 

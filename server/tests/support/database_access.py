@@ -3,10 +3,10 @@ from contextlib import contextmanager
 from sqlalchemy import create_engine, text
 from sqlmodel import Session, select, update
 
+from dev.databases import delete_all_rows
 from rokad.core.database import SET_TENANT, build_engine_url
 from rokad.members.models import Member
 from rokad.notifications.models import Notification
-from rokad.tables import metadata
 
 
 class DatabaseAccess:
@@ -57,6 +57,4 @@ class DatabaseAccess:
             yield lambda sql, **parameters: connection.execute(text(sql), parameters)
 
     def delete_all_rows(self):
-        with self.engine.begin() as connection:
-            for table in reversed(metadata.sorted_tables):
-                connection.execute(table.delete())
+        delete_all_rows(self.engine)
