@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Protocol
 
-from aiosmtplib import SMTPException, SMTPRecipientsRefused
+from aiosmtplib import SMTPException, SMTPNotSupported, SMTPRecipientsRefused
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from fastapi_mail.errors import ConnectionErrors
 from fastapi_mail.schemas import MultipartSubtypeEnum
@@ -70,5 +70,7 @@ class SmtpMailer:
             error_class = RecipientRefusedError if smtp_code >= 500 else MailDeliveryError
             # The cause contains the address, which must stay out of the logs.
             raise error_class(f"SMTP server refused the recipient with code {smtp_code}") from None
+        except SMTPNotSupported as error:
+            raise RecipientRefusedError("SMTP server accepts only ASCII addresses") from error
         except (ConnectionErrors, SMTPException, OSError) as error:
             raise MailDeliveryError(f"SMTP delivery failed: {error}") from error
