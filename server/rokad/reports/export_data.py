@@ -21,7 +21,7 @@ from rokad.reports.statement import fetch_statement
 from rokad.reports.totals import fetch_totals
 from rokad.sites.models import Site
 
-RecordRow = Row[*tuple[Any, ...]]
+ExportRow = Row[*tuple[Any, ...]]
 
 
 @dataclass(frozen=True)
@@ -32,8 +32,8 @@ class ExportData:
     business_name: str
     member_name: str | None
     site_name: str | None
-    expenses: Sequence[RecordRow]
-    cash_rows: Sequence[RecordRow]
+    expenses: Sequence[ExportRow]
+    cash_rows: Sequence[ExportRow]
     totals: ReportResponse
     statement: list[StatementLine]
 
@@ -71,7 +71,7 @@ async def fetch_export_data(connection: AsyncConnection, report_filter: ReportFi
 
 async def _fetch_expenses(
     connection: AsyncConnection, report_filter: ReportFilter
-) -> Sequence[RecordRow]:
+) -> Sequence[ExportRow]:
     reviewer = aliased(Member)
     photo_positions = (
         select(func.array_agg(ReceiptPhoto.position))
@@ -103,7 +103,7 @@ async def _fetch_expenses(
 
 async def _fetch_cash_rows(
     connection: AsyncConnection, report_filter: ReportFilter
-) -> Sequence[RecordRow]:
+) -> Sequence[ExportRow]:
     """Returns originals and corrections. Each `entry_id` is first seen on its original."""
     entry_id = func.coalesce(CashAssignment.original_id, CashAssignment.id)
     result = await connection.execute(

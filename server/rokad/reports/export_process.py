@@ -1,4 +1,7 @@
-"""The part of an export that runs in a worker process, where it cannot slow other requests."""
+"""The part of an export that runs in a worker process, where it cannot slow other requests.
+
+The process imports only this module's dependencies. Keep FastAPI and the gateways out of them.
+"""
 
 import asyncio
 import datetime as dt

@@ -5,14 +5,15 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, literal_column
 from sqlmodel import and_, col
 
 from rokad.cash.models import CashAssignment
 from rokad.core.enums import SPENT_STATUSES, CashKind, ExpenseStatus
 from rokad.expenses.models import Expense
 
-IS_SPENT = col(Expense.status).in_(SPENT_STATUSES)
+# Literals, because PostgreSQL matches a GROUP BY expression only if it has no parameters.
+IS_SPENT = col(Expense.status).in_([literal_column(f"'{status}'") for status in SPENT_STATUSES])
 IS_ASSIGNMENT = col(CashAssignment.kind) == CashKind.ASSIGNMENT
 
 

@@ -5,6 +5,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import lru_cache, partial
 from io import BytesIO
 
 from openpyxl import Workbook
@@ -21,6 +22,7 @@ Value = str | int | Decimal | dt.date | None
 DATE_FORMAT = "dd-mmm-yyyy"
 MAX_COLUMN_WIDTH = 50
 COLUMN_PADDING = 2
+CELL_CACHE_SIZE = 1024
 FILTER_BUTTON_WIDTH = 3
 # XML cannot hold these characters.
 ILLEGAL_CHARACTERS = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
@@ -128,8 +130,10 @@ def _append_rows(sheet: Worksheet, table: Table) -> None:
         cell.fill = HEADER_FILL
         cell.alignment = Alignment(horizontal="center")
     sheet.append(header_cells)
+    # A write-only sheet serializes a cell at once, so a repeated date or name can reuse its cell.
+    convert_value = lru_cache(CELL_CACHE_SIZE, typed=True)(partial(_convert_value, sheet))
     for row in table.rows:
-        sheet.append([_convert_value(sheet, value) for value in row])
+        sheet.append([convert_value(value) for value in row])
 
 
 def _append_total(sheet: Worksheet, table: Table) -> None:
@@ -142,8 +146,10 @@ def _append_total(sheet: Worksheet, table: Table) -> None:
 
 def _convert_value(sheet: Worksheet, value: Value) -> Cell | Value:
     """Leaves ordinary text as it is, because a `Cell` takes twice as long to write."""
-    if value is None or value == "":
+    if value == "":
         return None
+    if value is None or isinstance(value, int):
+        return value
     if (
         isinstance(value, str)
         and value.isprintable()

@@ -2,7 +2,7 @@
 
 from decimal import Decimal
 
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import Subquery, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import col
 
@@ -21,24 +21,7 @@ from rokad.sites.models import Site
 
 
 async def fetch_totals(connection: AsyncConnection, report_filter: ReportFilter) -> ReportResponse:
-    """Computes every grouping in one scan. A row's non-null key tells which one it belongs to."""
-    keys = (
-        col(Expense.category),
-        col(Expense.member_id),
-        col(Expense.site_id),
-        col(Expense.status),
-    )
-    groups = (
-        select(
-            *keys,
-            func.coalesce(func.sum(Expense.amount).filter(IS_SPENT), 0).label("total"),
-            func.coalesce(func.sum(Expense.amount).filter(~IS_SPENT), 0).label("excluded_total"),
-            func.count().label("count"),
-        )
-        .where(report_filter.match_expenses())
-        .group_by(func.grouping_sets(*(tuple_(key) for key in keys)))
-        .subquery()
-    )
+    groups = _build_groups(report_filter)
     result = await connection.execute(
         select(groups, col(Member.name).label("member_name"), col(Site.name).label("site_name"))
         .outerjoin(Member, col(Member.id) == groups.c.member_id)
@@ -51,7 +34,8 @@ async def fetch_totals(connection: AsyncConnection, report_filter: ReportFilter)
             groups.c.category,
         )
     )
-    rows = result.mappings().all()
+    keys = list(result.keys())
+    rows = [dict(zip(keys, row, strict=True)) for row in result]
     by_status = [
         StatusTotal(status=status, total=row["total"] + row["excluded_total"], count=row["count"])
         for status in ExpenseStatus
@@ -67,4 +51,42 @@ async def fetch_totals(connection: AsyncConnection, report_filter: ReportFilter)
         by_member=[MemberTotal(**row) for row in rows if row["member_id"]],
         by_site=[SiteTotal(**row) for row in rows if row["site_id"]],
         by_status=by_status,
+    )
+
+
+def _build_groups(report_filter: ReportFilter) -> Subquery:
+    """Returns a row per category, member, site and status, in which only that key is not null."""
+    # Each grouping set costs a hash lookup per expense. So the scan computes two sets, and the
+    # four are derived from those few rows.
+    subtotals = (
+        select(
+            col(Expense.category),
+            col(Expense.member_id),
+            col(Expense.site_id),
+            col(Expense.status),
+            IS_SPENT.label("is_spent"),
+            func.sum(Expense.amount).label("amount"),
+            func.count().label("count"),
+        )
+        .where(report_filter.match_expenses())
+        .group_by(
+            func.grouping_sets(
+                tuple_(col(Expense.member_id), IS_SPENT),
+                tuple_(col(Expense.category), col(Expense.site_id), col(Expense.status), IS_SPENT),
+            )
+        )
+        .subquery()
+        .c
+    )
+    keys = (subtotals.category, subtotals.member_id, subtotals.site_id, subtotals.status)
+    amount_sum = func.sum(subtotals.amount)
+    return (
+        select(
+            *keys,
+            func.coalesce(amount_sum.filter(subtotals.is_spent), 0).label("total"),
+            func.coalesce(amount_sum.filter(~subtotals.is_spent), 0).label("excluded_total"),
+            func.sum(subtotals["count"]).label("count"),
+        )
+        .group_by(func.grouping_sets(*keys))
+        .subquery()
     )

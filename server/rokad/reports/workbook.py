@@ -9,7 +9,7 @@ from rokad.core.clock import BUSINESS_TIME_ZONE
 from rokad.core.enums import SPENT_STATUSES, CashKind
 from rokad.notifications.wording import format_rupees
 from rokad.reports.bill_names import build_bill_name
-from rokad.reports.export_data import ExportData, RecordRow
+from rokad.reports.export_data import ExportData, ExportRow
 from rokad.reports.schemas import GroupTotal, ReportResponse, StatementLine
 from rokad.reports.spreadsheet import Spreadsheet, Table, Value, build_table
 
@@ -30,7 +30,7 @@ def build_workbook(data: ExportData, exported_at: dt.datetime) -> bytes:
     return spreadsheet.serialize()
 
 
-def _build_expense_table(expenses: Sequence[RecordRow]) -> Table:
+def _build_expense_table(expenses: Sequence[ExportRow]) -> Table:
     header = (
         *("Date", "Employee", "Category", "Amount", "Status", "Note", "Site", "Spent"),
         *("Reviewed by", "Rejection reason", "Bill files"),
@@ -120,7 +120,7 @@ def _build_group_table(title: str, groups: Iterable[tuple[str, GroupTotal]]) -> 
     return build_table((title, *figure_titles), rows, summed_columns=figure_titles)
 
 
-def _build_cash_table(cash_rows: Sequence[RecordRow]) -> Table:
+def _build_cash_table(cash_rows: Sequence[ExportRow]) -> Table:
     header = (
         *("Date", "Employee", "Given", "Returned", "Note", "Recorded by", "Receipt confirmed"),
         *("Original amount", "Corrections"),
@@ -132,7 +132,7 @@ def _build_cash_table(cash_rows: Sequence[RecordRow]) -> Table:
     return build_table(header, rows, summed_columns=("Given", "Returned"))
 
 
-def _build_cash_row(revisions: list[RecordRow]) -> Sequence[Value]:
+def _build_cash_row(revisions: list[ExportRow]) -> Sequence[Value]:
     """Shows the corrected amount on the original date, with the original beside it."""
     original, *corrections = revisions
     amount = original.amount
