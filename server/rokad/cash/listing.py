@@ -1,10 +1,9 @@
 """Reads assignments and returns, each with its corrections folded into one total."""
 
 import datetime as dt
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
@@ -17,7 +16,7 @@ from rokad.cash.schemas import (
 )
 from rokad.core.context import Actor, TenantContext
 from rokad.core.pagination import Keyset, PageRequest
-from rokad.core.queries import fetch_row, fetch_rows
+from rokad.core.queries import AnySelect, fetch_row, fetch_rows
 from rokad.core.schemas import Page
 from rokad.members.models import Member
 
@@ -55,7 +54,7 @@ SELECT_ORIGINAL = SELECT_ORIGINALS.add_columns(
     col(CashAssignment.created_by_name),
     select(col(Member.balance)).where(IS_HOLDER).label("member_balance"),
 ).where(col(CashAssignment.id) == bindparam("cash_id"))
-SELECT_CORRECTIONS = (
+SELECT_CORRECTIONS: AnySelect = (
     select(
         col(CashAssignment.id),
         col(CashAssignment.amount).label("difference"),
@@ -73,7 +72,7 @@ def build_cash_query(
     member_id: UUID | None,
     from_date: dt.date | None = None,
     to_date: dt.date | None = None,
-) -> Select[*tuple[Any, ...]]:
+) -> AnySelect:
     # The policies imply these first conditions, but the planner needs them to choose an index.
     conditions = [col(CashAssignment.org_id) == actor.org_id]
     if not actor.is_admin:

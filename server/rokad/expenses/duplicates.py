@@ -12,7 +12,7 @@ from sqlmodel import and_, col, or_
 
 from rokad.core.context import TenantContext
 from rokad.core.enums import ExpenseStatus
-from rokad.core.queries import fetch_rows
+from rokad.core.queries import AnySelect, fetch_rows
 from rokad.expenses.models import Expense
 from rokad.expenses.schemas import DuplicateResponse
 from rokad.members.models import Member
@@ -58,7 +58,7 @@ IS_POSSIBLE_DUPLICATE = and_(
     ),
 ).label("is_possible_duplicate")
 
-SELECT_ORIGINALS = select(
+SELECT_ORIGINALS: AnySelect = select(
     col(Original.id),
     col(Member.name).label("member_name"),
     col(Original.amount),

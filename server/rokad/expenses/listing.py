@@ -2,17 +2,16 @@
 
 import datetime as dt
 from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import func, select
 from sqlmodel import col
 
 from rokad.core.context import Actor, TenantContext
 from rokad.core.dates import reject_reversed_range
 from rokad.core.enums import Category, ExpenseStatus
 from rokad.core.pagination import Keyset, PageRequest
-from rokad.core.queries import fetch_row, fetch_rows
+from rokad.core.queries import AnySelect, fetch_row, fetch_rows
 from rokad.core.schemas import Page
 from rokad.expenses.duplicates import IS_POSSIBLE_DUPLICATE, list_duplicates
 from rokad.expenses.errors import ExpenseNotFoundError
@@ -76,7 +75,7 @@ class ExpenseFilter:
     to_date: dt.date | None = None
 
 
-def build_expense_query(actor: Actor, filters: ExpenseFilter) -> Select[*tuple[Any, ...]]:
+def build_expense_query(actor: Actor, filters: ExpenseFilter) -> AnySelect:
     reject_reversed_range(filters.from_date, filters.to_date)
     # The policies imply these first conditions, but the planner needs them to choose an index.
     conditions = [col(Expense.org_id) == actor.org_id]

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import Text, bindparam, func, select
-from sqlmodel import col, not_
+from sqlmodel import col
 
 from rokad.core.context import TenantContext
 from rokad.core.errors import IdConflictError, InvalidFieldError, NotFoundError
@@ -16,7 +16,7 @@ from rokad.sites.schemas import SiteCreate, SiteResponse, SiteUpdate
 
 MAX_SITES = 1000
 
-IS_ARCHIVED = not_(col(Site.active)).label("is_archived")
+IS_ARCHIVED = col(Site.active).is_(False).label("is_archived")
 LOWERCASE_NAME = func.lower(Site.name, type_=Text).label("lowercase_name")
 ACTIVE_FIRST_BY_NAME = Keyset(IS_ARCHIVED, LOWERCASE_NAME, col(Site.id))
 

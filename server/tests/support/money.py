@@ -13,16 +13,16 @@ def read_json(response):
     return response.json()
 
 
-def list_items(member, path, **params):
+def list_items(client, path, **params):
     """Follows `next_cursor` to the last page."""
-    page = read_json(member.get(path, params=params))
+    page = read_json(client.get(path, params=params))
     if page["next_cursor"] is None:
         return page["items"]
-    return page["items"] + list_items(member, path, **params | {"cursor": page["next_cursor"]})
+    return page["items"] + list_items(client, path, **params | {"cursor": page["next_cursor"]})
 
 
-def list_ids(member, path, **params):
-    return [item["id"] for item in list_items(member, path, **params)]
+def list_ids(client, path, **params):
+    return [item["id"] for item in list_items(client, path, **params)]
 
 
 def list_alert_types(db, member):
