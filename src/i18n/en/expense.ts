@@ -3,7 +3,6 @@ export const expense = {
     add: 'Add expense',
     repeat: 'Repeat',
     withdraw: 'Withdraw',
-    resubmit: 'Edit and resubmit',
   },
   withdraw: {
     title: 'Withdraw this expense?',
@@ -52,6 +51,7 @@ export const expense = {
     leaves: 'Leaves {{amount}} with you',
     willOwe: 'The business will owe you {{amount}}',
     categoryRequired: 'Choose a category',
+    closedSite: 'Closed site',
     noSite: 'No site',
     overspendTitle: 'This is more than the cash with you',
     overspendMessage:
@@ -73,7 +73,6 @@ export const expense = {
   },
   photos: {
     title: 'Bill photos',
-    count: '{{photoCount}} / {{max}}',
     camera: 'Camera',
     gallery: 'Gallery',
     view: 'View photo {{position}}',
@@ -81,7 +80,6 @@ export const expense = {
     preparing: 'Preparing the photo',
     required: 'Add a bill photo',
     unreadable: 'That photo could not be read. Add another photo.',
-    refused: 'A photo could not be used and was removed. Add another photo.',
     cameraFailed: 'The camera could not open. Try again, or use the gallery.',
     galleryFailed: 'The gallery could not open. Try again, or use the camera.',
     deniedTitle: 'Camera access is off',
@@ -90,7 +88,6 @@ export const expense = {
     chooseFromGallery: 'Choose from gallery',
   },
   detail: {
-    pending: 'Waiting for your admin to review it.',
     approved: 'Approved, so it can no longer be changed.',
     withdrawn: 'You withdrew this. {{amount}} counts as still with you.',
     rejectedTitle: 'Rejected: {{reason}}',

@@ -5,7 +5,6 @@ export const expense: typeof english = {
     add: 'खर्च जोड़ें',
     repeat: 'दोहराएँ',
     withdraw: 'वापस लें',
-    resubmit: 'बदलकर फिर भेजें',
   },
   withdraw: {
     title: 'यह खर्च वापस लें?',
@@ -54,6 +53,7 @@ export const expense: typeof english = {
     leaves: 'आपके पास {{amount}} बचेंगे',
     willOwe: 'बिज़नेस को आपको {{amount}} देने होंगे',
     categoryRequired: 'खर्च का प्रकार चुनें',
+    closedSite: 'बंद साइट',
     noSite: 'कोई साइट नहीं',
     overspendTitle: 'यह आपके पास के कैश से ज़्यादा है',
     overspendMessage:
@@ -73,7 +73,6 @@ export const expense: typeof english = {
   },
   photos: {
     title: 'बिल की फ़ोटो',
-    count: '{{photoCount}} / {{max}}',
     camera: 'कैमरा',
     gallery: 'गैलरी',
     view: 'फ़ोटो {{position}} देखें',
@@ -81,7 +80,6 @@ export const expense: typeof english = {
     preparing: 'फ़ोटो तैयार हो रही है',
     required: 'बिल की फ़ोटो जोड़ें',
     unreadable: 'यह फ़ोटो पढ़ी नहीं जा सकी। दूसरी फ़ोटो जोड़ें।',
-    refused: 'एक फ़ोटो काम नहीं आई और हटा दी गई। दूसरी फ़ोटो जोड़ें।',
     cameraFailed: 'कैमरा नहीं खुला। फिर कोशिश करें या गैलरी से चुनें।',
     galleryFailed: 'गैलरी नहीं खुली। फिर कोशिश करें या कैमरे से फ़ोटो लें।',
     deniedTitle: 'कैमरे की अनुमति बंद है',
@@ -89,7 +87,6 @@ export const expense: typeof english = {
     chooseFromGallery: 'गैलरी से चुनें',
   },
   detail: {
-    pending: 'एडमिन की जाँच बाकी है।',
     approved: 'मंज़ूर हो चुका है, इसलिए अब नहीं बदला जा सकता।',
     withdrawn: 'आपने इसे वापस ले लिया। {{amount}} आपके पास ही गिने जाएँगे।',
     rejectedTitle: 'नामंज़ूर: {{reason}}',

@@ -1,6 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+
+import {useGetEmployeeDashboardQuery} from '../../api';
+import {Banner, CardSkeleton, EmptyState} from '../../components';
+import {TimelineList} from '../../components/timeline';
+import {useDrafts, useLoadState, useOwnTimeline} from '../../hooks';
+import {CashActions} from './CashActions';
+import {CashSummaryCard} from './CashSummaryCard';
+import {SyncProblemBanner} from './SyncProblemBanner';
 
 export function EmployeeHomeScreen(): ReactElement {
-  return <View />;
+  const {t} = useTranslation('expense');
+  const {navigate} = useNavigation();
+  const dashboardQuery = useLoadState(useGetEmployeeDashboardQuery());
+  const timelineQuery = useOwnTimeline();
+  const drafts = useDrafts();
+  const dashboard = dashboardQuery.data;
+  const errorMessage =
+    timelineQuery.errorMessage ??
+    (timelineQuery.data && dashboardQuery.errorMessage);
+  const isDashboardLoading =
+    !dashboard && !dashboardQuery.errorMessage && !dashboardQuery.isOffline;
+  const hasOnlyCashEntries =
+    drafts.length === 0 &&
+    !timelineQuery.hasNextPage &&
+    !!timelineQuery.data?.length &&
+    timelineQuery.data.every(({type}) => type === 'cash');
+
+  return (
+    <TimelineList
+      query={{...timelineQuery, errorMessage}}
+      drafts={drafts}
+      sites={dashboard?.sites}
+      header={
+        <>
+          {isDashboardLoading && <CardSkeleton />}
+          {dashboard && <CashSummaryCard dashboard={dashboard} />}
+          {dashboard && <CashActions dashboard={dashboard} />}
+          <SyncProblemBanner drafts={drafts} />
+          {hasOnlyCashEntries && (
+            <Banner
+              tone="primary"
+              icon="receipt-text-outline"
+              title={t('home.emptyTitle')}
+              message={t('home.emptyMessage')}
+            />
+          )}
+        </>
+      }
+      empty={
+        <EmptyState
+          icon="receipt-text-outline"
+          title={t('home.emptyTitle')}
+          message={t('home.emptyMessage')}
+        />
+      }
+      fab={{
+        icon: 'plus',
+        label: t('actions.add'),
+        onPress: () => navigate('ExpenseForm', {mode: 'create'}),
+      }}
+    />
+  );
 }

@@ -1,0 +1,78 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {EmployeeDashboardResponse} from '../../api';
+import {
+  Banner,
+  Card,
+  IconAvatar,
+  ListRow,
+  RowGroup,
+  TextLink,
+  type Action,
+} from '../../components';
+import {spacing} from '../../theme';
+import {formatMoney} from '../../utils';
+
+/** The low-balance warning, and either the open cash request or the way to make one. */
+export function CashActions({
+  dashboard,
+}: {
+  dashboard: EmployeeDashboardResponse;
+}): ReactElement {
+  const {t} = useTranslation('expense');
+  const {navigate} = useNavigation();
+  const {is_low_balance: isLowBalance, open_cash_request: request} = dashboard;
+  const requestAction: Action = {
+    label: t('home.askForCash'),
+    onPress: () => navigate('RequestCash'),
+  };
+
+  return (
+    <>
+      {isLowBalance && (
+        <Banner
+          tone="danger"
+          message={t('home.lowBalance')}
+          action={request ? undefined : requestAction}
+        />
+      )}
+      {request && (
+        <RowGroup>
+          <ListRow
+            title={t('home.requestOpen', {amount: formatMoney(request.amount)})}
+            subtitle={t('home.requestWaiting')}
+            leading={<IconAvatar icon="hand-coin-outline" tone="warning" />}
+            hasChevron
+            onPress={requestAction.onPress}
+          />
+        </RowGroup>
+      )}
+      {!isLowBalance && !request && (
+        <Card style={styles.links}>
+          <View style={styles.link}>
+            <TextLink {...requestAction} icon="hand-coin-outline" />
+          </View>
+          <View style={styles.link}>
+            <TextLink
+              icon="file-document-outline"
+              label={t('home.statement')}
+              onPress={() => navigate('Statement', {})}
+            />
+          </View>
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    paddingVertical: 0,
+    paddingHorizontal: spacing.sm,
+  },
+  link: {flex: 1},
+});

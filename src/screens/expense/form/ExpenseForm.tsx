@@ -1,0 +1,161 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement, ReactNode} from 'react';
+import {useWatch, type FieldErrors} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+
+import {
+  DateField,
+  FormScreen,
+  NoteField,
+  RowGroup,
+  SelectField,
+  useConfirm,
+  useDiscardGuard,
+  type Option,
+} from '../../../components';
+import {
+  formatMoney,
+  parseAmountInput,
+  parseApiAmount,
+  type Paise,
+} from '../../../utils';
+import {CategoryField} from './CategoryField';
+import {ExpenseAmountField} from './ExpenseAmountField';
+import type {ExpenseValues} from './formValues';
+import {PhotoField} from './PhotoField';
+import {useActiveSites} from './useActiveSites';
+import type {ExpenseFormState} from './useExpenseForm';
+import {usePhotoCapture} from './usePhotoCapture';
+
+interface ExpenseFormProps {
+  form: ExpenseFormState;
+  /** Resolves to whether the expense was saved, which closes the form. */
+  onSave: (values: ExpenseValues) => Promise<boolean>;
+  /** The current balance, after waiting drafts. Undefined while it is unknown. */
+  balance: Paise | undefined;
+  /** The part of this expense that `balance` already includes. */
+  countedAmount?: Paise;
+  /** Names the form's initial site when the admin has since closed it. */
+  initialSiteName?: string | null;
+  /** Defaults to "Submit" with the typed amount. */
+  submitLabel?: string;
+  isSubmitDisabled?: boolean;
+  errorMessage?: string;
+  notice?: ReactNode;
+}
+
+export function ExpenseForm({
+  form,
+  onSave,
+  balance,
+  countedAmount = 0,
+  initialSiteName,
+  submitLabel,
+  isSubmitDisabled,
+  errorMessage,
+  notice,
+}: ExpenseFormProps): ReactElement {
+  const {t} = useTranslation(['expense', 'common']);
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const {control, handleSubmit, formState} = form;
+  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const capture = usePhotoCapture(form);
+  const typedAmount = parseAmountInput(
+    useWatch({control, name: 'amount'}),
+  ).paise;
+  const availableBalance =
+    balance === undefined ? undefined : balance + countedAmount;
+
+  const initialSiteId = formState.defaultValues?.siteId;
+  const siteOptions: Option<string>[] = useActiveSites().map(({id, name}) => ({
+    value: id,
+    label: name,
+  }));
+  if (
+    initialSiteId &&
+    !siteOptions.some(({value}) => value === initialSiteId)
+  ) {
+    const label = initialSiteName ?? t('form.closedSite');
+    siteOptions.push({value: initialSiteId, label});
+  }
+
+  async function confirmOverspend(amount: Paise): Promise<boolean> {
+    if (
+      availableBalance === undefined ||
+      amount <= Math.max(availableBalance, countedAmount)
+    ) {
+      return true;
+    }
+    const newBalance = availableBalance - amount;
+    return confirm({
+      title: t('form.overspendTitle'),
+      message: t('form.overspendMessage', {
+        balance: formatMoney(newBalance),
+        amount: formatMoney(-newBalance),
+      }),
+      confirmLabel: t('form.overspendConfirm'),
+      cancelLabel: t('common:discard.keepEditing'),
+    });
+  }
+
+  async function saveExpense(values: ExpenseValues): Promise<void> {
+    Keyboard.dismiss();
+    const isConfirmed = await confirmOverspend(parseApiAmount(values.amount));
+    if (isConfirmed && (await onSave(values))) {
+      allowLeaving();
+      navigation.goBack();
+    }
+  }
+
+  /** The keyboard would cover the errors of the fields that take no text. */
+  function revealErrors({amount, note}: FieldErrors<ExpenseValues>): void {
+    if (!amount && !note) {
+      Keyboard.dismiss();
+    }
+  }
+
+  const defaultSubmitLabel = typedAmount
+    ? t('form.submitAmount', {amount: formatMoney(typedAmount)})
+    : t('form.submit');
+
+  return (
+    <FormScreen
+      errorMessage={errorMessage}
+      submit={{
+        label: submitLabel ?? defaultSubmitLabel,
+        disabled: isSubmitDisabled || capture.resizingCount > 0,
+        onPress: handleSubmit(saveExpense, revealErrors),
+      }}>
+      {notice}
+      <ExpenseAmountField
+        control={control}
+        availableBalance={availableBalance}
+      />
+      <PhotoField control={control} capture={capture} />
+      <CategoryField control={control} />
+      <RowGroup>
+        <DateField
+          control={control}
+          name="date"
+          label={t('common:fields.date')}
+        />
+        {siteOptions.length > 0 && (
+          <SelectField
+            control={control}
+            name="siteId"
+            icon="map-marker-outline"
+            label={t('common:fields.site')}
+            options={[{value: null, label: t('form.noSite')}, ...siteOptions]}
+          />
+        )}
+        <NoteField
+          control={control}
+          name="note"
+          label={t('common:fields.optionalNote')}
+        />
+      </RowGroup>
+    </FormScreen>
+  );
+}
