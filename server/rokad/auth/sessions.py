@@ -58,7 +58,7 @@ SELECT_SESSION: Select[*tuple[Any, ...]] = (
 
 def encode_token(settings: Settings, account_session: AccountSession) -> str:
     claims = {"sub": account_session.account_id, "jti": str(account_session.id)}
-    return jwt.encode(claims, _load_key(settings), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_token_key(settings), TOKEN_ALGORITHM)
 
 
 async def authenticate_account(runtime: Runtime, token: str) -> Identity:
@@ -94,13 +94,13 @@ async def revoke_session(runtime: Runtime, session_id: UUID) -> None:
         await connection.execute(delete(AccountSession).where(col(AccountSession.id) == session_id))
 
 
-def _load_key(settings: Settings) -> jwt.Key:
+def load_token_key(settings: Settings) -> jwt.Key:
     return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def _decode_session_id(settings: Settings, token: str) -> UUID:
     try:
-        claims = jwt.decode(token, _load_key(settings), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, load_token_key(settings), [TOKEN_ALGORITHM])
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise InvalidSessionError from error
     return UUID(claims["jti"])
