@@ -50,8 +50,8 @@ async def acknowledge_purchase(runtime: Runtime, store: Store, purchase: Verifie
         )
 
 
-async def extend_plan(runtime: Runtime, org_id: UUID, duration: dt.timedelta) -> Organization:
-    """Adds `duration` to the end of the current trial or plan, or to now if both have expired."""
+async def extend_plan(runtime: Runtime, org_id: UUID, duration: dt.timedelta) -> dt.datetime:
+    """Adds `duration` to the end of the trial or plan, or to now if later. Returns the new end."""
     now = runtime.clock.now()
     async with open_owner_session(runtime.database) as session:
         organization = await lock_organization(session, org_id)
@@ -60,7 +60,7 @@ async def extend_plan(runtime: Runtime, org_id: UUID, duration: dt.timedelta) ->
         )
         organization.plan_extended_until = current_end + duration
         await refresh_plan(session, organization, now)
-    return organization
+    return current_end + duration
 
 
 def build_subscription(
