@@ -1,7 +1,7 @@
 """Client of the App Store Server API: https://developer.apple.com/documentation/appstoreserverapi"""
 
 import datetime as dt
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from enum import IntEnum
 from typing import Any
 
@@ -60,7 +60,7 @@ class AppStoreClient:
     bundle_id: str
     issuer_id: str
     key_id: str
-    private_key: str = field(repr=False)
+    private_key: jwt.Key
     clock: Clock
 
     async def fetch_purchase(self, receipt: str) -> VerifiedPurchase:

@@ -104,7 +104,7 @@ class PlayStoreClient:
         }
         assertion = jwt.encode(
             claims,
-            account.private_key.get_secret_value(),
+            jwt.Key.load(account.private_key.get_secret_value(), "RS256"),
             "RS256",
             headers={"kid": account.private_key_id},
         )

@@ -1,3 +1,5 @@
+import jwt
+
 from rokad.billing.app_store import AppStoreClient
 from rokad.billing.play_store import PlayStoreClient, ServiceAccount
 from rokad.core.clock import Clock
@@ -33,6 +35,6 @@ def _create_app_store_client(settings: Settings, clock: Clock) -> AppStoreClient
         bundle_id=settings.apple_bundle_id,
         issuer_id=settings.apple_issuer_id,
         key_id=settings.apple_key_id,
-        private_key=settings.apple_private_key_file.read_text(),
+        private_key=jwt.Key.load(settings.apple_private_key_file.read_text(), "ES256"),
         clock=clock,
     )

@@ -18,14 +18,21 @@ def expires_at(clock):
 
 
 @pytest.fixture
-def stores(client, runtime, tmp_path, monkeypatch):
-    """Runs the app with the production store clients, pointed at the mocks."""
-    with serve_mock_stores() as stores:
-        settings = runtime.settings.model_copy(update=stores.write_credentials(tmp_path))
-        verifier = create_receipt_verifier(settings, runtime.clock)
-        monkeypatch.setattr(
-            client.app.state, "runtime", replace(runtime, receipt_verifier=verifier)
+def use_production_verifier(client, runtime):
+    def install_verifier(**settings):
+        verifier = create_receipt_verifier(
+            runtime.settings.model_copy(update=settings), runtime.clock
         )
+        client.app.state.runtime = replace(runtime, receipt_verifier=verifier)
+
+    yield install_verifier
+    client.app.state.runtime = runtime
+
+
+@pytest.fixture
+def stores(use_production_verifier, tmp_path):
+    with serve_mock_stores() as stores:
+        use_production_verifier(**stores.write_credentials(tmp_path))
         yield stores
 
 

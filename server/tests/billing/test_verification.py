@@ -1,10 +1,8 @@
 import datetime as dt
-from dataclasses import replace
 
 import pytest
 
 from rokad.billing.models import Subscription
-from rokad.billing.stores import create_receipt_verifier
 from rokad.organizations.models import Organization
 from tests.support.clients import get_error, run_concurrently
 from tests.support.stores import to_milliseconds
@@ -84,19 +82,16 @@ def test_store_failure_keeps_the_receipt_out_of_the_log(stores, store, verify_re
 
 
 def test_receipt_is_refused_without_store_credentials(
-    client, runtime, store, verify_receipt, monkeypatch
+    use_production_verifier, store, verify_receipt
 ):
-    verifier = create_receipt_verifier(runtime.settings, runtime.clock)
-    monkeypatch.setattr(client.app.state, "runtime", replace(runtime, receipt_verifier=verifier))
+    use_production_verifier()
 
     assert get_error(verify_receipt(store)) == (400, "invalid_receipt")
 
 
-def test_partial_apple_credentials_prevent_start_up(runtime):
-    settings = runtime.settings.model_copy(update={"apple_key_id": "apple-key"})
-
+def test_partial_apple_credentials_prevent_start_up(use_production_verifier):
     with pytest.raises(ValueError, match="must be set together"):
-        create_receipt_verifier(settings, runtime.clock)
+        use_production_verifier(apple_key_id="apple-key")
 
 
 def test_employee_cannot_subscribe(employee, verify_receipt):

@@ -11,6 +11,7 @@ from cryptography.hazmat.primitives import serialization
 from cryptography.hazmat.primitives.asymmetric import ec, rsa
 
 APPLE_KEY = ec.generate_private_key(ec.SECP256R1())
+APPLE_SIGNING_KEY = jwt.Key.load(APPLE_KEY, "ES256")
 GOOGLE_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
 APPLE_PATH = "/inApps/v1/subscriptions/"
 GOOGLE_PATH = "/androidpublisher/v3/applications/com.rokad.app/purchases/"
@@ -77,8 +78,8 @@ class MockStores:
         last_transaction = {
             "originalTransactionId": transaction["originalTransactionId"],
             "status": status,
-            "signedTransactionInfo": jwt.encode(transaction, APPLE_KEY, "ES256"),
-            "signedRenewalInfo": jwt.encode(renewal_info or {}, APPLE_KEY, "ES256"),
+            "signedTransactionInfo": jwt.encode(transaction, APPLE_SIGNING_KEY, "ES256"),
+            "signedRenewalInfo": jwt.encode(renewal_info or {}, APPLE_SIGNING_KEY, "ES256"),
         }
         self.apple_subscriptions[receipt] = {
             "environment": "Production",
@@ -113,7 +114,7 @@ class MockStores:
     def _answer_apple(self, transaction_id, bearer_token):
         claims = jwt.decode(
             bearer_token,
-            APPLE_KEY.public_key(),
+            jwt.Key.load(APPLE_KEY.public_key(), "ES256"),
             ["ES256"],
             IGNORE_TIMES,
             audience="appstoreconnect-v1",
@@ -129,7 +130,7 @@ class MockStores:
     def _issue_google_token(self, form):
         claims = jwt.decode(
             form["assertion"][0],
-            GOOGLE_KEY.public_key(),
+            jwt.Key.load(GOOGLE_KEY.public_key(), "RS256"),
             ["RS256"],
             IGNORE_TIMES,
             audience=f"{self.url}/token",
