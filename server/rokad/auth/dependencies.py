@@ -14,7 +14,7 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from rokad.auth.errors import AdminRequiredError, EmployeeRequiredError, InvalidSessionError
-from rokad.auth.permissions import require_access, require_plan
+from rokad.auth.permissions import require_access
 from rokad.auth.sessions import authenticate_account, authenticate_member
 from rokad.core.context import Actor, Identity, TenantContext
 from rokad.core.database import open_tenant_session
@@ -71,15 +71,12 @@ class Guard:
     """FastAPI's cost per request grows with each nested dependency, so these call each other."""
 
     role: Role | None = None
-    is_plan_required: bool = False
 
     async def get_actor(self, request: Request, credentials: Credentials) -> Actor:
         actor = await get_any_actor(request, credentials)
         require_access(actor, is_read=request.method == "GET")
         if self.role not in (None, actor.role):
             raise AdminRequiredError if self.role is Role.ADMIN else EmployeeRequiredError
-        if self.is_plan_required:
-            require_plan(actor)
         return actor
 
     async def open_context(
@@ -91,8 +88,6 @@ class Guard:
 
 
 CurrentIdentity = Annotated[Identity, Depends(get_identity)]
-# Includes deactivated members and the members of a closing business.
-AnyActor = Annotated[Actor, Depends(get_any_actor)]
 MemberActor = Annotated[Actor, Depends(Guard().get_actor)]
 AdminActor = Annotated[Actor, Depends(Guard(Role.ADMIN).get_actor)]
 EmployeeActor = Annotated[Actor, Depends(Guard(Role.EMPLOYEE).get_actor)]
@@ -102,7 +97,4 @@ MemberContext = Annotated[TenantContext, Depends(Guard().open_context, scope="fu
 AdminContext = Annotated[TenantContext, Depends(Guard(Role.ADMIN).open_context, scope="function")]
 EmployeeContext = Annotated[
     TenantContext, Depends(Guard(Role.EMPLOYEE).open_context, scope="function")
-]
-PlanAdminContext = Annotated[
-    TenantContext, Depends(Guard(Role.ADMIN, is_plan_required=True).open_context, scope="function")
 ]
