@@ -9,6 +9,7 @@ from sqlmodel import col, select
 
 from rokad.auth.models import Account
 from rokad.core.database import Database
+from rokad.core.enums import Language
 from rokad.core.owner_session import open_owner_session
 from rokad.gateways.push import PushDevice, PushGateway, PushMessage
 from rokad.members.models import Member
@@ -32,7 +33,7 @@ async def _build_messages(database: Database, notification_ids: list[UUID]) -> l
     # The sender's row policies hide the recipients, so this reads as the owner.
     async with open_owner_session(database) as session:
         result = await session.exec(
-            select(Notification, col(Account.language))
+            select(Notification, Account.language)
             .join(Member, col(Member.id) == Notification.recipient_member_id)
             .join(Account, col(Account.id) == Member.user_id)
             .where(col(Notification.id).in_(notification_ids))
@@ -53,7 +54,7 @@ async def _build_messages(database: Database, notification_ids: list[UUID]) -> l
             devices=devices[notification.recipient_member_id],
             type=notification.type,
             ref_id=notification.ref_id,
-            **vars(compose_alert(notification, language)),
+            **vars(compose_alert(notification, Language(language))),
         )
         for notification, language in rows
     ]

@@ -5,7 +5,7 @@ import unicodedata
 from functools import lru_cache
 from uuid import UUID
 
-# Keeps a name in a four-byte script within the 255 bytes that file systems allow.
+# Keeps a file name within one line of its column, and within the 255 bytes that file systems allow.
 MAX_NAME_PART_LENGTH = 30
 
 

@@ -2,8 +2,9 @@
 
 import datetime as dt
 from dataclasses import replace
+from typing import Any
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import Select, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import col
 
@@ -55,7 +56,7 @@ async def fetch_statement(
     closing = (
         col(Member.balance) - func.coalesce(cash.c.later, 0) + func.coalesce(expenses.c.later, 0)
     )
-    statement = (
+    statement: Select[*tuple[Any, ...]] = (
         select(
             col(Member.id).label("member_id"),
             col(Member.name).label("member_name"),

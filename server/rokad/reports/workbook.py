@@ -4,36 +4,53 @@ import datetime as dt
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from decimal import Decimal
+from io import BytesIO
+from uuid import UUID
+
+from openpyxl import Workbook
 
 from rokad.core.clock import BUSINESS_TIME_ZONE
 from rokad.core.enums import SPENT_STATUSES, CashKind
 from rokad.notifications.wording import format_rupees
 from rokad.reports.bill_names import build_bill_name
+from rokad.reports.cells import Value
 from rokad.reports.export_data import ExportData, ExportRow
 from rokad.reports.schemas import GroupTotal, ReportResponse, StatementLine
-from rokad.reports.spreadsheet import Spreadsheet, Table, Value, build_table
+from rokad.reports.spreadsheet import Table, add_summary_sheet, add_table_sheet
 
 ZERO = Decimal(0)
 
 
 def build_workbook(data: ExportData, exported_at: dt.datetime) -> bytes:
-    spreadsheet = Spreadsheet()
-    spreadsheet.add_table_sheet("Expenses", _build_expense_table(data.expenses))
-    spreadsheet.add_summary_sheet(
+    workbook = Workbook(write_only=True)
+    add_table_sheet(workbook, "Expenses", _build_expense_table(data.expenses))
+    add_summary_sheet(
+        workbook,
         "Summary",
         data.business_name,
         _describe_export(data, exported_at),
         _build_summary_tables(data.totals),
     )
-    spreadsheet.add_table_sheet("Cash", _build_cash_table(data.cash_rows))
-    spreadsheet.add_table_sheet("Statement", _build_statement_table(data.statement))
-    return spreadsheet.serialize()
+    add_table_sheet(workbook, "Cash", _build_cash_table(data.cash_rows))
+    add_table_sheet(workbook, "Statement", _build_statement_table(data.statement))
+    buffer = BytesIO()
+    workbook.save(buffer)
+    return buffer.getvalue()
 
 
 def _build_expense_table(expenses: Sequence[ExportRow]) -> Table:
     header = (
-        *("Date", "Employee", "Category", "Amount", "Status", "Note", "Site", "Spent"),
-        *("Reviewed by", "Rejection reason", "Bill files"),
+        "Date",
+        "Employee",
+        "Category",
+        "Amount",
+        "Status",
+        "Note",
+        "Site",
+        "Spent",
+        "Reviewed by",
+        "Rejection reason",
+        "Bill files",
     )
     rows = [
         (
@@ -54,7 +71,7 @@ def _build_expense_table(expenses: Sequence[ExportRow]) -> Table:
         )
         for expense in expenses
     ]
-    return build_table(header, rows, summed_columns=("Amount", "Spent"))
+    return Table(header, rows, figure_titles=("Amount", "Spent"))
 
 
 def _describe_export(data: ExportData, exported_at: dt.datetime) -> list[str]:
@@ -71,7 +88,7 @@ def _describe_export(data: ExportData, exported_at: dt.datetime) -> list[str]:
     ]
 
 
-def _describe_selection(record_id: object, name: str | None) -> str:
+def _describe_selection(record_id: UUID | None, name: str | None) -> str:
     return "All" if record_id is None else name or "Unknown"
 
 
@@ -117,19 +134,26 @@ def _build_group_table(title: str, groups: Iterable[tuple[str, GroupTotal]]) -> 
         (name, group.count, group.total, group.excluded_total, group.total + group.excluded_total)
         for name, group in groups
     ]
-    return build_table((title, *figure_titles), rows, summed_columns=figure_titles)
+    return Table((title, *figure_titles), rows, figure_titles)
 
 
 def _build_cash_table(cash_rows: Sequence[ExportRow]) -> Table:
     header = (
-        *("Date", "Employee", "Given", "Returned", "Note", "Recorded by", "Receipt confirmed"),
-        *("Original amount", "Corrections"),
+        "Date",
+        "Employee",
+        "Given",
+        "Returned",
+        "Note",
+        "Recorded by",
+        "Receipt confirmed",
+        "Original amount",
+        "Corrections",
     )
     revisions_by_entry = defaultdict(list)
     for cash_row in cash_rows:
         revisions_by_entry[cash_row.entry_id].append(cash_row)
     rows = [_build_cash_row(revisions) for revisions in revisions_by_entry.values()]
-    return build_table(header, rows, summed_columns=("Given", "Returned"))
+    return Table(header, rows, figure_titles=("Given", "Returned"))
 
 
 def _build_cash_row(revisions: list[ExportRow]) -> Sequence[Value]:
@@ -172,4 +196,4 @@ def _build_statement_table(lines: list[StatementLine]) -> Table:
         )
         for line in lines
     ]
-    return build_table(("Employee", *figure_titles), rows, summed_columns=figure_titles)
+    return Table(("Employee", *figure_titles), rows, figure_titles)

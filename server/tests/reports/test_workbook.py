@@ -131,6 +131,15 @@ def test_column_fits_its_longest_value(factory, organization, admin):
     assert export_workbook(admin)["Expenses"].column_dimensions["B"].width > len(name)
 
 
+def test_row_grows_to_fit_a_long_note(factory, admin, employee):
+    factory.create_expense(employee, note="Short")
+    factory.create_expense(employee, note="cement " * 20)
+
+    dimensions = export_workbook(admin)["Expenses"].row_dimensions
+
+    assert (dimensions[2].height, dimensions[3].height) == (None, 45)
+
+
 @pytest.mark.parametrize(
     ("note", "expected"),
     [
@@ -184,7 +193,7 @@ def test_negative_balance_has_a_signed_lakh_format(factory, admin, employee, amo
 
     closing_balance = export_workbook(admin)["Statement"]["F2"]
 
-    assert closing_balance.number_format == f"{pattern};[Red]-{pattern}"
+    assert closing_balance.number_format == f"{pattern}_W;[Red]-{pattern}_W"
 
 
 def test_correction_shows_beside_its_original(admin, employee):
