@@ -64,7 +64,7 @@ export function ErrorState({
       icon="cloud-off-outline"
       tone="neutral"
       title={t('states.offlineTitle')}
-      message={t('states.offlineMessage')}
+      message={message ?? t('states.offlineMessage')}
       action={action}
     />
   ) : (

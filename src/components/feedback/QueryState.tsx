@@ -10,6 +10,8 @@ export interface LoadState<Data> {
   data: Data | undefined;
   errorMessage?: string;
   isOffline?: boolean;
+  /** Replaces the general wording of the offline state. */
+  offlineMessage?: string;
   refetch: () => unknown;
 }
 
@@ -21,7 +23,7 @@ interface QueryProps {
 export function StaleDataBanner({query}: QueryProps): ReactElement | null {
   const {t} = useTranslation();
   if (query.isOffline) {
-    return <OfflineBanner />;
+    return <OfflineBanner message={query.offlineMessage} />;
   }
   if (query.errorMessage === undefined) {
     return null;
@@ -43,7 +45,7 @@ export function QueryPlaceholder({
   if (query.isOffline || query.errorMessage !== undefined) {
     return (
       <ErrorState
-        message={query.errorMessage}
+        message={query.isOffline ? query.offlineMessage : query.errorMessage}
         isOffline={query.isOffline}
         onRetry={query.refetch}
       />

@@ -11,6 +11,8 @@ interface ScreenProps {
   children: ReactNode;
   footer?: ReactNode;
   onRefresh?: () => unknown;
+  /** A new value remounts `children`, scrolled to the top. */
+  scrollResetKey?: number;
 }
 
 /** A scrolling screen below a navigator's header. */
@@ -18,6 +20,7 @@ export function Screen({
   children,
   footer,
   onRefresh,
+  scrollResetKey,
 }: ScreenProps): ReactElement {
   const styles = useScreenStyles();
   const bottomInset = useBottomInset();
@@ -26,6 +29,7 @@ export function Screen({
   return (
     <View style={styles.screen}>
       <ScrollView
+        key={scrollResetKey}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, {paddingBottom}]}>

@@ -14,6 +14,8 @@ export interface ListRowProps extends Omit<
   title: string;
   subtitle?: string;
   subtitleColor?: ColorName;
+  /** A `Badge` under the subtitle, for a label too long for `trailing`. */
+  badge?: ReactNode;
   leading?: ReactNode;
   /** Stacked at the right edge: usually an `Amount` above a `Badge`. */
   trailing?: ReactNode;
@@ -24,6 +26,7 @@ export function ListRow({
   title,
   subtitle,
   subtitleColor = 'textSecondary',
+  badge,
   leading,
   trailing,
   hasChevron,
@@ -45,6 +48,7 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {!!badge && <View style={styles.below}>{badge}</View>}
         {isLargeText && !!trailing && (
           <View style={styles.below}>{trailing}</View>
         )}

@@ -1,5 +1,5 @@
 export const notifications = {
-  markAllRead: 'Mark all as read',
+  markAllRead: 'Mark all read',
   markedAllRead: 'All marked as read',
   unread: 'Unread',
   emptyTitle: 'No notifications yet',

@@ -1,5 +1,5 @@
 export const review = {
-  offline: 'You are offline. Review needs a connection.',
+  offline: 'Review needs a connection.',
   planExpired: 'Your plan has ended. Subscribe to review expenses.',
   subscribe: 'Subscribe',
   photos: {

@@ -1,7 +1,7 @@
 import type {notifications as english} from '../en/notifications';
 
 export const notifications: typeof english = {
-  markAllRead: 'सभी को पढ़ा हुआ करें',
+  markAllRead: 'सब पढ़ लीं',
   markedAllRead: 'सभी सूचनाएँ पढ़ी हुई हो गईं',
   unread: 'नई',
   emptyTitle: 'अभी कोई सूचना नहीं',

@@ -1,7 +1,7 @@
 import type {review as english} from '../en/review';
 
 export const review: typeof english = {
-  offline: 'इंटरनेट नहीं है। जाँच के लिए इंटरनेट चाहिए।',
+  offline: 'जाँच के लिए इंटरनेट चाहिए।',
   planExpired: 'आपका प्लान खत्म हो गया है। खर्च जाँचने के लिए प्लान लें।',
   subscribe: 'प्लान लें',
   photos: {

@@ -1,6 +1,84 @@
-import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useLayoutEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
-export function NotificationsScreen(): ReactElement {
-  return <View />;
+import {
+  getErrorMessage,
+  useMarkNotificationsReadMutation,
+  useNotificationsInfiniteQuery,
+} from '../../api';
+import {EmptyState, PagedList, TextLink, useToast} from '../../components';
+import {useAppSelector, useMembership, usePagedLoadState} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {selectUnreadCount} from '../../store/selectors';
+import {spacing} from '../../theme';
+import {formatDay, getCalendarDate} from '../../utils';
+import {NotificationRow} from './NotificationRow';
+import {PermissionHint} from './PermissionHint';
+
+function MarkAllReadLink(): ReactElement {
+  const {t} = useTranslation('notifications');
+  const showToast = useToast();
+  const [markNotificationsRead] = useMarkNotificationsReadMutation();
+
+  async function markAllRead(): Promise<void> {
+    try {
+      await markNotificationsRead({notificationsRead: {}}).unwrap();
+      showToast(t('markedAllRead'), 'success');
+    } catch (error) {
+      showToast(getErrorMessage(error), 'error');
+    }
+  }
+
+  return (
+    <TextLink
+      color="onPrimary"
+      label={t('markAllRead')}
+      onPress={markAllRead}
+      style={styles.link}
+    />
+  );
 }
+
+export function NotificationsScreen({
+  navigation,
+}: ScreenProps<'Notifications'>): ReactElement {
+  const {t} = useTranslation('notifications');
+  const {role} = useMembership();
+  const query = usePagedLoadState(useNotificationsInfiniteQuery());
+  const unreadCount = useAppSelector(selectUnreadCount);
+  const hasUnread = unreadCount > 0 || query.data?.some(({read}) => !read);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => hasUnread && <MarkAllReadLink />,
+    });
+  }, [navigation, hasUnread]);
+
+  return (
+    <PagedList
+      query={query}
+      getKey={notification => notification.id}
+      getSectionTitle={({created_at}) => formatDay(getCalendarDate(created_at))}
+      renderItem={notification => (
+        <NotificationRow notification={notification} />
+      )}
+      header={<PermissionHint />}
+      empty={
+        <EmptyState
+          icon="bell-outline"
+          title={t('emptyTitle')}
+          message={t(`emptyMessage.${role}`)}
+          action={{
+            label: t('emptyAction'),
+            onPress: () => navigation.popTo('Tabs', {screen: 'Home'}),
+          }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {maxWidth: '45%', marginRight: spacing.md},
+});

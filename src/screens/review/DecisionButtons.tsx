@@ -1,0 +1,67 @@
+import {useEffect, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {Button, ButtonRow, TextLink} from '../../components';
+import {spacing} from '../../theme';
+
+/** The second tap of a double tap must not decide an expense that has only just appeared. */
+const ACTIVATION_DELAY_MS = 400;
+
+interface DecisionButtonsProps {
+  disabled: boolean;
+  onReject: () => void;
+  onApprove: () => Promise<void>;
+  /** Undefined when no other expense is pending. */
+  onApproveAndNext?: () => Promise<void>;
+}
+
+export function DecisionButtons({
+  disabled,
+  onReject,
+  onApprove,
+  onApproveAndNext,
+}: DecisionButtonsProps): ReactElement {
+  const {t} = useTranslation('review');
+  const [isActivated, setIsActivated] = useState(false);
+  const isDisabled = disabled || !isActivated;
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActivated(true), ACTIVATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          variant="dangerTonal"
+          icon="close"
+          label={t('decision.reject')}
+          disabled={isDisabled}
+          onPress={onReject}
+        />
+        <Button
+          variant="success"
+          icon="check"
+          label={t('decision.approve')}
+          disabled={isDisabled}
+          onPress={onApprove}
+        />
+      </ButtonRow>
+      {onApproveAndNext && (
+        <TextLink
+          icon="check-all"
+          label={t('decision.approveAndNext')}
+          disabled={isDisabled}
+          onPress={onApproveAndNext}
+          style={styles.link}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {marginTop: -spacing.sm, marginBottom: -spacing.md},
+});

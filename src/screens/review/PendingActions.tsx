@@ -1,0 +1,88 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button, useDiscardGuard, useToast} from '../../components';
+import {useIsOnline} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {formatMoney} from '../../utils';
+import {DecisionButtons} from './DecisionButtons';
+import {PlanGate} from './PlanGate';
+import {RejectSheet} from './RejectSheet';
+import type {ExpenseReview} from './useExpenseReview';
+import {useRejectForm} from './useRejectForm';
+
+interface PendingActionsProps {
+  review: ExpenseReview;
+  nextExpenseId?: string;
+}
+
+export function PendingActions({
+  review,
+  nextExpenseId,
+}: PendingActionsProps): ReactElement {
+  const {t} = useTranslation('review');
+  const navigation =
+    useNavigation<ScreenProps<'ExpenseReview'>['navigation']>();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const rejectForm = useRejectForm();
+  const allowLeaving = useDiscardGuard(rejectForm.formState.isDirty);
+  const [isRejecting, setIsRejecting] = useState(false);
+  const amount = formatMoney(review.expense.amount);
+
+  function returnToQueue(): void {
+    allowLeaving();
+    navigation.popTo('Tabs', {screen: 'ReviewQueue'});
+  }
+
+  async function approve(onApproved: () => void): Promise<void> {
+    if (await review.approve()) {
+      showToast(t('decision.approved', {amount}), 'success');
+      onApproved();
+    }
+  }
+
+  async function reject(reason: string): Promise<void> {
+    if (await review.reject(reason)) {
+      setIsRejecting(false);
+      showToast(t('decision.rejected', {amount}), 'success');
+      returnToQueue();
+    }
+  }
+
+  if (review.hasUnseenChange) {
+    return (
+      <Button
+        variant="outline"
+        label={t('decision.acknowledge', {amount})}
+        onPress={() => {
+          setIsRejecting(false);
+          review.acknowledgeChange();
+        }}
+      />
+    );
+  }
+  return (
+    <PlanGate>
+      <DecisionButtons
+        disabled={!isOnline || review.isSaving}
+        onReject={() => setIsRejecting(true)}
+        onApprove={() => approve(returnToQueue)}
+        onApproveAndNext={
+          nextExpenseId === undefined
+            ? undefined
+            : () =>
+                approve(() => navigation.setParams({expenseId: nextExpenseId}))
+        }
+      />
+      <RejectSheet
+        isVisible={isRejecting}
+        onClose={() => setIsRejecting(false)}
+        review={review}
+        form={rejectForm}
+        onReject={reject}
+      />
+    </PlanGate>
+  );
+}

@@ -1,0 +1,71 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {ExpenseListItem} from '../../api';
+import {Amount, Badge, Icon, ListRow} from '../../components';
+import {ServerPhoto} from '../../components/expense';
+import {formatMoney, formatRelativeDate, joinDetails} from '../../utils';
+
+const THUMBNAIL_SIZE = 56;
+
+interface QueueRowProps {
+  expense: ExpenseListItem;
+  isSelecting: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
+export function QueueRow({
+  expense,
+  isSelecting,
+  isSelected,
+  onPress,
+  onLongPress,
+}: QueueRowProps): ReactElement {
+  const {t} = useTranslation(['review', 'common']);
+  const {member_name, amount, is_possible_duplicate: isFlagged} = expense;
+  const subtitle = joinDetails(
+    t(`common:category.${expense.category}`),
+    formatRelativeDate(expense.date),
+  );
+  const label = joinDetails(
+    member_name,
+    formatMoney(amount),
+    subtitle,
+    isFlagged && t('duplicate.flag'),
+  );
+  return (
+    <ListRow
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-label={label}
+      aria-checked={isSelecting ? isSelected : undefined}
+      disabled={isSelecting && isFlagged}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      leading={
+        <>
+          {isSelecting && (
+            <Icon
+              name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+              color={isSelected ? 'link' : 'textSecondary'}
+            />
+          )}
+          <ServerPhoto photoId={expense.cover_photo_id} size={THUMBNAIL_SIZE} />
+        </>
+      }
+      title={member_name}
+      subtitle={subtitle}
+      badge={
+        isFlagged && (
+          <Badge
+            tone="warning"
+            icon="content-copy"
+            label={t('duplicate.flag')}
+          />
+        )
+      }
+      trailing={<Amount value={amount} />}
+    />
+  );
+}
