@@ -1,169 +1,149 @@
 import {baseApi as api} from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: build => ({
-    requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
-      query: queryArg => ({
-        url: `/auth/request`,
-        method: 'POST',
-        body: queryArg.codeRequest,
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
-      query: queryArg => ({
-        url: `/auth/verify`,
-        method: 'POST',
-        body: queryArg.codeVerification,
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    revokeSession: build.mutation<
-      RevokeSessionApiResponse,
-      RevokeSessionApiArg
-    >({
-      query: () => ({url: `/auth/logout`, method: 'POST'}),
-      invalidatesTags: ['ServerData'],
-    }),
-    getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
-      query: () => ({url: `/me`}),
-      providesTags: ['ServerData', 'Account'],
-    }),
-    updateAccount: build.mutation<
-      UpdateAccountApiResponse,
-      UpdateAccountApiArg
-    >({
-      query: queryArg => ({
-        url: `/me`,
-        method: 'PATCH',
-        body: queryArg.accountUpdate,
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    createOrganization: build.mutation<
-      CreateOrganizationApiResponse,
-      CreateOrganizationApiArg
-    >({
-      query: queryArg => ({
-        url: `/organizations`,
-        method: 'POST',
-        body: queryArg.organizationCreate,
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    getOrganization: build.query<
-      GetOrganizationApiResponse,
-      GetOrganizationApiArg
-    >({
-      query: () => ({url: `/organization`}),
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({url: `/health`}),
       providesTags: ['ServerData'],
     }),
-    updateOrganization: build.mutation<
-      UpdateOrganizationApiResponse,
-      UpdateOrganizationApiArg
-    >({
-      query: queryArg => ({
-        url: `/organization`,
-        method: 'PATCH',
-        body: queryArg.organizationUpdate,
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    getAdminDashboard: build.query<
-      GetAdminDashboardApiResponse,
-      GetAdminDashboardApiArg
-    >({
-      query: () => ({url: `/dashboard`}),
+    getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+      query: () => ({url: `/ready`}),
       providesTags: ['ServerData'],
     }),
-    getEmployeeDashboard: build.query<
-      GetEmployeeDashboardApiResponse,
-      GetEmployeeDashboardApiArg
-    >({
-      query: () => ({url: `/dashboard/employee`}),
-      providesTags: ['ServerData'],
-    }),
-    listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+    listExpenses: build.query<ListExpensesApiResponse, ListExpensesApiArg>({
       query: queryArg => ({
-        url: `/members`,
+        url: `/expenses`,
         params: {
-          role: queryArg.role,
-          search: queryArg.search,
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-      providesTags: ['ServerData'],
-    }),
-    createMember: build.mutation<CreateMemberApiResponse, CreateMemberApiArg>({
-      query: queryArg => ({
-        url: `/members`,
-        method: 'POST',
-        body: queryArg.memberCreate,
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    getMember: build.query<GetMemberApiResponse, GetMemberApiArg>({
-      query: queryArg => ({url: `/members/${queryArg.memberId}`}),
-      providesTags: ['ServerData'],
-    }),
-    updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>({
-      query: queryArg => ({
-        url: `/members/${queryArg.memberId}`,
-        method: 'PATCH',
-        body: queryArg.memberUpdate,
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    deleteMember: build.mutation<DeleteMemberApiResponse, DeleteMemberApiArg>({
-      query: queryArg => ({
-        url: `/members/${queryArg.memberId}`,
-        method: 'DELETE',
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    resendInvite: build.mutation<ResendInviteApiResponse, ResendInviteApiArg>({
-      query: queryArg => ({
-        url: `/members/${queryArg.memberId}/invite`,
-        method: 'POST',
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    updateMembership: build.mutation<
-      UpdateMembershipApiResponse,
-      UpdateMembershipApiArg
-    >({
-      query: queryArg => ({
-        url: `/membership`,
-        method: 'PATCH',
-        body: queryArg.membershipUpdate,
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    listMemberTimeline: build.query<
-      ListMemberTimelineApiResponse,
-      ListMemberTimelineApiArg
-    >({
-      query: queryArg => ({
-        url: `/members/${queryArg.memberId}/timeline`,
-        params: {
+          status: queryArg.status,
+          member: queryArg.member,
+          site: queryArg.site,
+          category: queryArg.category,
           from: queryArg['from'],
           to: queryArg.to,
+          sort: queryArg.sort,
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
       }),
       providesTags: ['ServerData'],
     }),
-    listDayTimeline: build.query<
-      ListDayTimelineApiResponse,
-      ListDayTimelineApiArg
+    createExpense: build.mutation<
+      CreateExpenseApiResponse,
+      CreateExpenseApiArg
     >({
       query: queryArg => ({
-        url: `/timeline`,
+        url: `/expenses`,
+        method: 'POST',
+        body: queryArg.expenseCreate,
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    submitExpense: build.mutation<
+      SubmitExpenseApiResponse,
+      SubmitExpenseApiArg
+    >({
+      query: queryArg => ({
+        url: `/expenses/${queryArg.expenseId}/submit`,
+        method: 'POST',
+        body: queryArg.expenseSubmission,
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    getExpense: build.query<GetExpenseApiResponse, GetExpenseApiArg>({
+      query: queryArg => ({url: `/expenses/${queryArg.expenseId}`}),
+      providesTags: ['ServerData'],
+    }),
+    updateExpense: build.mutation<
+      UpdateExpenseApiResponse,
+      UpdateExpenseApiArg
+    >({
+      query: queryArg => ({
+        url: `/expenses/${queryArg.expenseId}`,
+        method: 'PUT',
+        body: queryArg.expenseUpdate,
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    approveExpense: build.mutation<
+      ApproveExpenseApiResponse,
+      ApproveExpenseApiArg
+    >({
+      query: queryArg => ({
+        url: `/expenses/${queryArg.expenseId}/approve`,
+        method: 'POST',
+        body: queryArg.expenseVersion,
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    rejectExpense: build.mutation<
+      RejectExpenseApiResponse,
+      RejectExpenseApiArg
+    >({
+      query: queryArg => ({
+        url: `/expenses/${queryArg.expenseId}/reject`,
+        method: 'POST',
+        body: queryArg.expenseRejection,
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    reopenExpense: build.mutation<
+      ReopenExpenseApiResponse,
+      ReopenExpenseApiArg
+    >({
+      query: queryArg => ({
+        url: `/expenses/${queryArg.expenseId}/reopen`,
+        method: 'POST',
+        body: queryArg.expenseVersion,
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    withdrawExpense: build.mutation<
+      WithdrawExpenseApiResponse,
+      WithdrawExpenseApiArg
+    >({
+      query: queryArg => ({
+        url: `/expenses/${queryArg.expenseId}/withdraw`,
+        method: 'POST',
+        body: queryArg.expenseVersion,
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    listExpenseHistory: build.query<
+      ListExpenseHistoryApiResponse,
+      ListExpenseHistoryApiArg
+    >({
+      query: queryArg => ({
+        url: `/expenses/${queryArg.expenseId}/history`,
         params: {
-          date: queryArg.date,
           cursor: queryArg.cursor,
           limit: queryArg.limit,
+        },
+      }),
+      providesTags: ['ServerData'],
+    }),
+    approveExpenses: build.mutation<
+      ApproveExpensesApiResponse,
+      ApproveExpensesApiArg
+    >({
+      query: queryArg => ({
+        url: `/expense-approvals`,
+        method: 'POST',
+        body: queryArg.bulkApproval,
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+      query: queryArg => ({
+        url: `/expenses/${queryArg.expenseId}/photos`,
+        method: 'POST',
+        body: queryArg.bodyUploadPhoto,
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+      query: queryArg => ({
+        url: `/photos/${queryArg.photoId}`,
+        params: {
+          size: queryArg.size,
         },
       }),
       providesTags: ['ServerData'],
@@ -266,168 +246,170 @@ const injectedRtkApi = api.injectEndpoints({
       }),
       invalidatesTags: ['ServerData'],
     }),
-    listExpenses: build.query<ListExpensesApiResponse, ListExpensesApiArg>({
+    listMemberTimeline: build.query<
+      ListMemberTimelineApiResponse,
+      ListMemberTimelineApiArg
+    >({
       query: queryArg => ({
-        url: `/expenses`,
+        url: `/members/${queryArg.memberId}/timeline`,
         params: {
-          status: queryArg.status,
-          member: queryArg.member,
-          site: queryArg.site,
-          category: queryArg.category,
           from: queryArg['from'],
           to: queryArg.to,
-          sort: queryArg.sort,
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
       }),
       providesTags: ['ServerData'],
     }),
-    createExpense: build.mutation<
-      CreateExpenseApiResponse,
-      CreateExpenseApiArg
+    listDayTimeline: build.query<
+      ListDayTimelineApiResponse,
+      ListDayTimelineApiArg
     >({
       query: queryArg => ({
-        url: `/expenses`,
-        method: 'POST',
-        body: queryArg.expenseCreate,
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    approveExpenses: build.mutation<
-      ApproveExpensesApiResponse,
-      ApproveExpensesApiArg
-    >({
-      query: queryArg => ({
-        url: `/expense-approvals`,
-        method: 'POST',
-        body: queryArg.bulkApproval,
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    getExpense: build.query<GetExpenseApiResponse, GetExpenseApiArg>({
-      query: queryArg => ({url: `/expenses/${queryArg.expenseId}`}),
-      providesTags: ['ServerData'],
-    }),
-    updateExpense: build.mutation<
-      UpdateExpenseApiResponse,
-      UpdateExpenseApiArg
-    >({
-      query: queryArg => ({
-        url: `/expenses/${queryArg.expenseId}`,
-        method: 'PUT',
-        body: queryArg.expenseUpdate,
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    submitExpense: build.mutation<
-      SubmitExpenseApiResponse,
-      SubmitExpenseApiArg
-    >({
-      query: queryArg => ({
-        url: `/expenses/${queryArg.expenseId}/submit`,
-        method: 'POST',
-        body: queryArg.expenseSubmission,
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    approveExpense: build.mutation<
-      ApproveExpenseApiResponse,
-      ApproveExpenseApiArg
-    >({
-      query: queryArg => ({
-        url: `/expenses/${queryArg.expenseId}/approve`,
-        method: 'POST',
-        body: queryArg.expenseVersion,
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    rejectExpense: build.mutation<
-      RejectExpenseApiResponse,
-      RejectExpenseApiArg
-    >({
-      query: queryArg => ({
-        url: `/expenses/${queryArg.expenseId}/reject`,
-        method: 'POST',
-        body: queryArg.expenseRejection,
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    reopenExpense: build.mutation<
-      ReopenExpenseApiResponse,
-      ReopenExpenseApiArg
-    >({
-      query: queryArg => ({
-        url: `/expenses/${queryArg.expenseId}/reopen`,
-        method: 'POST',
-        body: queryArg.expenseVersion,
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    withdrawExpense: build.mutation<
-      WithdrawExpenseApiResponse,
-      WithdrawExpenseApiArg
-    >({
-      query: queryArg => ({
-        url: `/expenses/${queryArg.expenseId}/withdraw`,
-        method: 'POST',
-        body: queryArg.expenseVersion,
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    listExpenseHistory: build.query<
-      ListExpenseHistoryApiResponse,
-      ListExpenseHistoryApiArg
-    >({
-      query: queryArg => ({
-        url: `/expenses/${queryArg.expenseId}/history`,
+        url: `/timeline`,
         params: {
+          date: queryArg.date,
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
       }),
       providesTags: ['ServerData'],
     }),
-    uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+    listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
       query: queryArg => ({
-        url: `/expenses/${queryArg.expenseId}/photos`,
-        method: 'POST',
-        body: queryArg.bodyUploadPhoto,
-      }),
-      invalidatesTags: ['ServerData'],
-    }),
-    getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
-      query: queryArg => ({
-        url: `/photos/${queryArg.photoId}`,
+        url: `/members`,
         params: {
-          size: queryArg.size,
-        },
-      }),
-      providesTags: ['ServerData'],
-    }),
-    listSites: build.query<ListSitesApiResponse, ListSitesApiArg>({
-      query: queryArg => ({
-        url: `/sites`,
-        params: {
+          role: queryArg.role,
+          search: queryArg.search,
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
       }),
       providesTags: ['ServerData'],
     }),
-    createSite: build.mutation<CreateSiteApiResponse, CreateSiteApiArg>({
+    createMember: build.mutation<CreateMemberApiResponse, CreateMemberApiArg>({
       query: queryArg => ({
-        url: `/sites`,
+        url: `/members`,
         method: 'POST',
-        body: queryArg.siteCreate,
+        body: queryArg.memberCreate,
       }),
       invalidatesTags: ['ServerData'],
     }),
-    updateSite: build.mutation<UpdateSiteApiResponse, UpdateSiteApiArg>({
+    getMember: build.query<GetMemberApiResponse, GetMemberApiArg>({
+      query: queryArg => ({url: `/members/${queryArg.memberId}`}),
+      providesTags: ['ServerData'],
+    }),
+    updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>({
       query: queryArg => ({
-        url: `/sites/${queryArg.siteId}`,
+        url: `/members/${queryArg.memberId}`,
         method: 'PATCH',
-        body: queryArg.siteUpdate,
+        body: queryArg.memberUpdate,
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    deleteMember: build.mutation<DeleteMemberApiResponse, DeleteMemberApiArg>({
+      query: queryArg => ({
+        url: `/members/${queryArg.memberId}`,
+        method: 'DELETE',
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    resendInvite: build.mutation<ResendInviteApiResponse, ResendInviteApiArg>({
+      query: queryArg => ({
+        url: `/members/${queryArg.memberId}/invite`,
+        method: 'POST',
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    updateMembership: build.mutation<
+      UpdateMembershipApiResponse,
+      UpdateMembershipApiArg
+    >({
+      query: queryArg => ({
+        url: `/membership`,
+        method: 'PATCH',
+        body: queryArg.membershipUpdate,
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    createOrganization: build.mutation<
+      CreateOrganizationApiResponse,
+      CreateOrganizationApiArg
+    >({
+      query: queryArg => ({
+        url: `/organizations`,
+        method: 'POST',
+        body: queryArg.organizationCreate,
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    getOrganization: build.query<
+      GetOrganizationApiResponse,
+      GetOrganizationApiArg
+    >({
+      query: () => ({url: `/organization`}),
+      providesTags: ['ServerData'],
+    }),
+    updateOrganization: build.mutation<
+      UpdateOrganizationApiResponse,
+      UpdateOrganizationApiArg
+    >({
+      query: queryArg => ({
+        url: `/organization`,
+        method: 'PATCH',
+        body: queryArg.organizationUpdate,
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    getAdminDashboard: build.query<
+      GetAdminDashboardApiResponse,
+      GetAdminDashboardApiArg
+    >({
+      query: () => ({url: `/dashboard`}),
+      providesTags: ['ServerData'],
+    }),
+    getEmployeeDashboard: build.query<
+      GetEmployeeDashboardApiResponse,
+      GetEmployeeDashboardApiArg
+    >({
+      query: () => ({url: `/dashboard/employee`}),
+      providesTags: ['ServerData'],
+    }),
+    requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+      query: queryArg => ({
+        url: `/auth/request`,
+        method: 'POST',
+        body: queryArg.codeRequest,
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+      query: queryArg => ({
+        url: `/auth/verify`,
+        method: 'POST',
+        body: queryArg.codeVerification,
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    revokeSession: build.mutation<
+      RevokeSessionApiResponse,
+      RevokeSessionApiArg
+    >({
+      query: () => ({url: `/auth/logout`, method: 'POST'}),
+      invalidatesTags: ['ServerData'],
+    }),
+    getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+      query: () => ({url: `/me`}),
+      providesTags: ['ServerData', 'Account'],
+    }),
+    updateAccount: build.mutation<
+      UpdateAccountApiResponse,
+      UpdateAccountApiArg
+    >({
+      query: queryArg => ({
+        url: `/me`,
+        method: 'PATCH',
+        body: queryArg.accountUpdate,
       }),
       invalidatesTags: ['ServerData'],
     }),
@@ -463,6 +445,32 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/devices`,
         method: 'POST',
         body: queryArg.deviceRegistration,
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    listSites: build.query<ListSitesApiResponse, ListSitesApiArg>({
+      query: queryArg => ({
+        url: `/sites`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+      providesTags: ['ServerData'],
+    }),
+    createSite: build.mutation<CreateSiteApiResponse, CreateSiteApiArg>({
+      query: queryArg => ({
+        url: `/sites`,
+        method: 'POST',
+        body: queryArg.siteCreate,
+      }),
+      invalidatesTags: ['ServerData'],
+    }),
+    updateSite: build.mutation<UpdateSiteApiResponse, UpdateSiteApiArg>({
+      query: queryArg => ({
+        url: `/sites/${queryArg.siteId}`,
+        method: 'PATCH',
+        body: queryArg.siteUpdate,
       }),
       invalidatesTags: ['ServerData'],
     }),
@@ -585,95 +593,93 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export {injectedRtkApi as generatedApi};
-export type RequestCodeApiResponse = unknown;
-export type RequestCodeApiArg = {
-  codeRequest: CodeRequest;
-};
-export type VerifyCodeApiResponse =
-  /** status 200 Successful Response */ SessionResponse;
-export type VerifyCodeApiArg = {
-  codeVerification: CodeVerification;
-};
-export type RevokeSessionApiResponse = unknown;
-export type RevokeSessionApiArg = void;
-export type GetAccountApiResponse =
-  /** status 200 Successful Response */ AccountResponse;
-export type GetAccountApiArg = void;
-export type UpdateAccountApiResponse =
-  /** status 200 Successful Response */ AccountResponse;
-export type UpdateAccountApiArg = {
-  accountUpdate: AccountUpdate;
-};
-export type CreateOrganizationApiResponse =
-  /** status 201 Successful Response */ OrganizationResponse;
-export type CreateOrganizationApiArg = {
-  organizationCreate: OrganizationCreate;
-};
-export type GetOrganizationApiResponse =
-  /** status 200 Successful Response */ OrganizationResponse;
-export type GetOrganizationApiArg = void;
-export type UpdateOrganizationApiResponse =
-  /** status 200 Successful Response */ OrganizationResponse;
-export type UpdateOrganizationApiArg = {
-  organizationUpdate: OrganizationUpdate;
-};
-export type GetAdminDashboardApiResponse =
-  /** status 200 Successful Response */ AdminDashboardResponse;
-export type GetAdminDashboardApiArg = void;
-export type GetEmployeeDashboardApiResponse =
-  /** status 200 Successful Response */ EmployeeDashboardResponse;
-export type GetEmployeeDashboardApiArg = void;
-export type ListMembersApiResponse =
-  /** status 200 Successful Response */ PageMemberResponse;
-export type ListMembersApiArg = {
-  role?: Role | null;
-  search?: string | null;
-  cursor?: string | null;
-  limit?: number;
-};
-export type CreateMemberApiResponse =
-  /** status 201 Successful Response */ MemberDetailResponse;
-export type CreateMemberApiArg = {
-  memberCreate: MemberCreate;
-};
-export type GetMemberApiResponse =
-  /** status 200 Successful Response */ MemberDetailResponse;
-export type GetMemberApiArg = {
-  memberId: string;
-};
-export type UpdateMemberApiResponse =
-  /** status 200 Successful Response */ MemberDetailResponse;
-export type UpdateMemberApiArg = {
-  memberId: string;
-  memberUpdate: MemberUpdate;
-};
-export type DeleteMemberApiResponse = unknown;
-export type DeleteMemberApiArg = {
-  memberId: string;
-};
-export type ResendInviteApiResponse = unknown;
-export type ResendInviteApiArg = {
-  memberId: string;
-};
-export type UpdateMembershipApiResponse = unknown;
-export type UpdateMembershipApiArg = {
-  membershipUpdate: MembershipUpdate;
-};
-export type ListMemberTimelineApiResponse =
-  /** status 200 Successful Response */ PageUnionExpenseEntryCashEntry;
-export type ListMemberTimelineApiArg = {
-  memberId: string;
+export type GetHealthApiResponse =
+  /** status 200 Successful Response */ HealthResponse;
+export type GetHealthApiArg = void;
+export type GetReadinessApiResponse =
+  /** status 200 Successful Response */ HealthResponse;
+export type GetReadinessApiArg = void;
+export type ListExpensesApiResponse =
+  /** status 200 Successful Response */ PageExpenseListItem;
+export type ListExpensesApiArg = {
+  status?: ExpenseStatus[] | null;
+  member?: string | null;
+  site?: string | null;
+  category?: Category | null;
   from?: string | null;
   to?: string | null;
+  sort?: ExpenseSort;
   cursor?: string | null;
   limit?: number;
 };
-export type ListDayTimelineApiResponse =
-  /** status 200 Successful Response */ PageUnionExpenseEntryCashEntry;
-export type ListDayTimelineApiArg = {
-  date: string;
+export type CreateExpenseApiResponse =
+  /** status 201 Successful Response */ ExpenseDraftResponse;
+export type CreateExpenseApiArg = {
+  expenseCreate: ExpenseCreate;
+};
+export type SubmitExpenseApiResponse =
+  /** status 200 Successful Response */ ExpenseWriteResponse;
+export type SubmitExpenseApiArg = {
+  expenseId: string;
+  expenseSubmission: ExpenseSubmission;
+};
+export type GetExpenseApiResponse =
+  /** status 200 Successful Response */ ExpenseDetailResponse;
+export type GetExpenseApiArg = {
+  expenseId: string;
+};
+export type UpdateExpenseApiResponse =
+  /** status 200 Successful Response */ ExpenseWriteResponse;
+export type UpdateExpenseApiArg = {
+  expenseId: string;
+  expenseUpdate: ExpenseUpdate;
+};
+export type ApproveExpenseApiResponse =
+  /** status 200 Successful Response */ ExpenseWriteResponse;
+export type ApproveExpenseApiArg = {
+  expenseId: string;
+  expenseVersion: ExpenseVersion;
+};
+export type RejectExpenseApiResponse =
+  /** status 200 Successful Response */ ExpenseWriteResponse;
+export type RejectExpenseApiArg = {
+  expenseId: string;
+  expenseRejection: ExpenseRejection;
+};
+export type ReopenExpenseApiResponse =
+  /** status 200 Successful Response */ ExpenseWriteResponse;
+export type ReopenExpenseApiArg = {
+  expenseId: string;
+  expenseVersion: ExpenseVersion;
+};
+export type WithdrawExpenseApiResponse =
+  /** status 200 Successful Response */ ExpenseWriteResponse;
+export type WithdrawExpenseApiArg = {
+  expenseId: string;
+  expenseVersion: ExpenseVersion;
+};
+export type ListExpenseHistoryApiResponse =
+  /** status 200 Successful Response */ PageExpenseEventResponse;
+export type ListExpenseHistoryApiArg = {
+  expenseId: string;
   cursor?: string | null;
   limit?: number;
+};
+export type ApproveExpensesApiResponse =
+  /** status 200 Successful Response */ BulkApprovalResponse;
+export type ApproveExpensesApiArg = {
+  bulkApproval: BulkApproval;
+};
+export type UploadPhotoApiResponse =
+  /** status 201 Successful Response */ PhotoResponse;
+export type UploadPhotoApiArg = {
+  expenseId: string;
+  bodyUploadPhoto: BodyUploadPhoto;
+};
+export type GetPhotoApiResponse = /** status 200 Successful Response */ Blob;
+export type GetPhotoApiArg = {
+  photoId: string;
+  size?: PhotoSize;
 };
 export type ListCashAssignmentsApiResponse =
   /** status 200 Successful Response */ PageCashAssignmentResponse;
@@ -724,87 +730,110 @@ export type CancelCashRequestApiResponse =
 export type CancelCashRequestApiArg = {
   cashRequestId: string;
 };
-export type ListExpensesApiResponse =
-  /** status 200 Successful Response */ PageExpenseListItem;
-export type ListExpensesApiArg = {
-  status?: ExpenseStatus[] | null;
-  member?: string | null;
-  site?: string | null;
-  category?: Category | null;
+export type ListMemberTimelineApiResponse =
+  /** status 200 Successful Response */ PageUnionExpenseEntryCashEntry;
+export type ListMemberTimelineApiArg = {
+  memberId: string;
   from?: string | null;
   to?: string | null;
-  sort?: ExpenseSort;
   cursor?: string | null;
   limit?: number;
 };
-export type CreateExpenseApiResponse =
-  /** status 201 Successful Response */ ExpenseDraftResponse;
-export type CreateExpenseApiArg = {
-  expenseCreate: ExpenseCreate;
-};
-export type ApproveExpensesApiResponse =
-  /** status 200 Successful Response */ BulkApprovalResponse;
-export type ApproveExpensesApiArg = {
-  bulkApproval: BulkApproval;
-};
-export type GetExpenseApiResponse =
-  /** status 200 Successful Response */ ExpenseDetailResponse;
-export type GetExpenseApiArg = {
-  expenseId: string;
-};
-export type UpdateExpenseApiResponse =
-  /** status 200 Successful Response */ ExpenseWriteResponse;
-export type UpdateExpenseApiArg = {
-  expenseId: string;
-  expenseUpdate: ExpenseUpdate;
-};
-export type SubmitExpenseApiResponse =
-  /** status 200 Successful Response */ ExpenseWriteResponse;
-export type SubmitExpenseApiArg = {
-  expenseId: string;
-  expenseSubmission: ExpenseSubmission;
-};
-export type ApproveExpenseApiResponse =
-  /** status 200 Successful Response */ ExpenseWriteResponse;
-export type ApproveExpenseApiArg = {
-  expenseId: string;
-  expenseVersion: ExpenseVersion;
-};
-export type RejectExpenseApiResponse =
-  /** status 200 Successful Response */ ExpenseWriteResponse;
-export type RejectExpenseApiArg = {
-  expenseId: string;
-  expenseRejection: ExpenseRejection;
-};
-export type ReopenExpenseApiResponse =
-  /** status 200 Successful Response */ ExpenseWriteResponse;
-export type ReopenExpenseApiArg = {
-  expenseId: string;
-  expenseVersion: ExpenseVersion;
-};
-export type WithdrawExpenseApiResponse =
-  /** status 200 Successful Response */ ExpenseWriteResponse;
-export type WithdrawExpenseApiArg = {
-  expenseId: string;
-  expenseVersion: ExpenseVersion;
-};
-export type ListExpenseHistoryApiResponse =
-  /** status 200 Successful Response */ PageExpenseEventResponse;
-export type ListExpenseHistoryApiArg = {
-  expenseId: string;
+export type ListDayTimelineApiResponse =
+  /** status 200 Successful Response */ PageUnionExpenseEntryCashEntry;
+export type ListDayTimelineApiArg = {
+  date: string;
   cursor?: string | null;
   limit?: number;
 };
-export type UploadPhotoApiResponse =
-  /** status 201 Successful Response */ PhotoResponse;
-export type UploadPhotoApiArg = {
-  expenseId: string;
-  bodyUploadPhoto: BodyUploadPhoto;
+export type ListMembersApiResponse =
+  /** status 200 Successful Response */ PageMemberResponse;
+export type ListMembersApiArg = {
+  role?: Role | null;
+  search?: string | null;
+  cursor?: string | null;
+  limit?: number;
 };
-export type GetPhotoApiResponse = unknown;
-export type GetPhotoApiArg = {
-  photoId: string;
-  size?: PhotoSize;
+export type CreateMemberApiResponse =
+  /** status 201 Successful Response */ MemberDetailResponse;
+export type CreateMemberApiArg = {
+  memberCreate: MemberCreate;
+};
+export type GetMemberApiResponse =
+  /** status 200 Successful Response */ MemberDetailResponse;
+export type GetMemberApiArg = {
+  memberId: string;
+};
+export type UpdateMemberApiResponse =
+  /** status 200 Successful Response */ MemberDetailResponse;
+export type UpdateMemberApiArg = {
+  memberId: string;
+  memberUpdate: MemberUpdate;
+};
+export type DeleteMemberApiResponse = unknown;
+export type DeleteMemberApiArg = {
+  memberId: string;
+};
+export type ResendInviteApiResponse = unknown;
+export type ResendInviteApiArg = {
+  memberId: string;
+};
+export type UpdateMembershipApiResponse = unknown;
+export type UpdateMembershipApiArg = {
+  membershipUpdate: MembershipUpdate;
+};
+export type CreateOrganizationApiResponse =
+  /** status 201 Successful Response */ OrganizationResponse;
+export type CreateOrganizationApiArg = {
+  organizationCreate: OrganizationCreate;
+};
+export type GetOrganizationApiResponse =
+  /** status 200 Successful Response */ OrganizationResponse;
+export type GetOrganizationApiArg = void;
+export type UpdateOrganizationApiResponse =
+  /** status 200 Successful Response */ OrganizationResponse;
+export type UpdateOrganizationApiArg = {
+  organizationUpdate: OrganizationUpdate;
+};
+export type GetAdminDashboardApiResponse =
+  /** status 200 Successful Response */ AdminDashboardResponse;
+export type GetAdminDashboardApiArg = void;
+export type GetEmployeeDashboardApiResponse =
+  /** status 200 Successful Response */ EmployeeDashboardResponse;
+export type GetEmployeeDashboardApiArg = void;
+export type RequestCodeApiResponse = unknown;
+export type RequestCodeApiArg = {
+  codeRequest: CodeRequest;
+};
+export type VerifyCodeApiResponse =
+  /** status 200 Successful Response */ SessionResponse;
+export type VerifyCodeApiArg = {
+  codeVerification: CodeVerification;
+};
+export type RevokeSessionApiResponse = unknown;
+export type RevokeSessionApiArg = void;
+export type GetAccountApiResponse =
+  /** status 200 Successful Response */ AccountResponse;
+export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse =
+  /** status 200 Successful Response */ AccountResponse;
+export type UpdateAccountApiArg = {
+  accountUpdate: AccountUpdate;
+};
+export type ListNotificationsApiResponse =
+  /** status 200 Successful Response */ PageNotificationResponse;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type MarkNotificationsReadApiResponse =
+  /** status 200 Successful Response */ UnreadCountResponse;
+export type MarkNotificationsReadApiArg = {
+  notificationsRead: NotificationsRead;
+};
+export type RegisterDeviceApiResponse = unknown;
+export type RegisterDeviceApiArg = {
+  deviceRegistration: DeviceRegistration;
 };
 export type ListSitesApiResponse =
   /** status 200 Successful Response */ PageSiteResponse;
@@ -823,21 +852,6 @@ export type UpdateSiteApiArg = {
   siteId: string;
   siteUpdate: SiteUpdate;
 };
-export type ListNotificationsApiResponse =
-  /** status 200 Successful Response */ PageNotificationResponse;
-export type ListNotificationsApiArg = {
-  cursor?: string | null;
-  limit?: number;
-};
-export type MarkNotificationsReadApiResponse =
-  /** status 200 Successful Response */ UnreadCountResponse;
-export type MarkNotificationsReadApiArg = {
-  notificationsRead: NotificationsRead;
-};
-export type RegisterDeviceApiResponse = unknown;
-export type RegisterDeviceApiArg = {
-  deviceRegistration: DeviceRegistration;
-};
 export type GetReportApiResponse =
   /** status 200 Successful Response */ ReportResponse;
 export type GetReportApiArg = {
@@ -847,7 +861,8 @@ export type GetReportApiArg = {
   site?: string | null;
   status?: ExpenseStatus[] | null;
 };
-export type ExportWorkbookApiResponse = unknown;
+export type ExportWorkbookApiResponse =
+  /** status 200 Successful Response */ Blob;
 export type ExportWorkbookApiArg = {
   from: string;
   to: string;
@@ -855,7 +870,7 @@ export type ExportWorkbookApiArg = {
   site?: string | null;
   status?: ExpenseStatus[] | null;
 };
-export type ExportBillsApiResponse = unknown;
+export type ExportBillsApiResponse = /** status 200 Successful Response */ Blob;
 export type ExportBillsApiArg = {
   from: string;
   to: string;
@@ -899,6 +914,9 @@ export type CancelDeletionRequestApiResponse = unknown;
 export type CancelDeletionRequestApiArg = {
   deletionRequestId: string;
 };
+export type HealthResponse = {
+  status: 'ok';
+};
 export type FieldError = {
   field: string;
   code: string;
@@ -909,170 +927,11 @@ export type ErrorResponse = {
   detail: string;
   field_errors?: FieldError[] | null;
 };
-export type Language = 'en' | 'hi';
-export type CodeRequest = {
-  email: string;
-  language?: Language;
-};
-export type SessionResponse = {
-  token: string;
-};
-export type CodeVerification = {
-  email: string;
-  code: string;
-};
-export type Role = 'admin' | 'employee';
-export type PlanStatus = 'trial' | 'active' | 'expired';
-export type OrganizationResponse = {
-  id: string;
-  name: string;
-  currency: string;
-  default_threshold: string;
-  plan_status: PlanStatus;
-  trial_ends_at: string;
-  trial_days_remaining: number;
-  subscription_expires_at: string | null;
-  is_closing: boolean;
-};
-export type DeletionStatus = 'open' | 'done';
-export type DeletionRequestResponse = {
-  id: string;
-  member_id: string | null;
-  status: DeletionStatus;
-  closes_business: boolean;
-  requested_at: string;
-  due_at: string;
-};
-export type MembershipResponse = {
-  id: string;
-  name: string;
-  role: Role;
-  active: boolean;
-  email_alerts: boolean;
-  is_last_admin: boolean;
-  organization: OrganizationResponse;
-  deletion_request: DeletionRequestResponse | null;
-};
-export type AccountResponse = {
-  id: string;
-  email: string;
-  language: Language;
-  memberships: MembershipResponse[];
-  deletion_request: DeletionRequestResponse | null;
-};
-export type AccountUpdate = {
-  language: Language;
-};
-export type OrganizationCreate = {
-  id: string;
-  name: string;
-  default_threshold?: string;
-  admin_name?: string | null;
-};
-export type OrganizationUpdate = {
-  name?: string | null;
-  default_threshold?: string | null;
-};
-export type AdminDashboardResponse = {
-  total_cash_out: string;
-  held_total: string;
-  owed_total: string;
-  employee_count: number;
-  pending_count: number;
-  pending_total: string;
-  oldest_pending_date: string | null;
-  unread_count: number;
-};
-export type CashRequestStatus = 'open' | 'fulfilled' | 'declined' | 'cancelled';
-export type CashRequestResponse = {
-  id: string;
-  member_id: string;
-  amount: string;
-  note: string;
-  status: CashRequestStatus;
-  created_at: string;
-};
-export type SiteResponse = {
-  id: string;
-  name: string;
-  active: boolean;
-};
-export type EmployeeDashboardResponse = {
-  balance: string;
-  recent_expense_ids: string[];
-  effective_threshold: string;
-  is_low_balance: boolean;
-  month_start: string;
-  month_assigned_total: string;
-  month_expense_total: string;
-  open_cash_request: CashRequestResponse | null;
-  unread_count: number;
-  sites: SiteResponse[];
-};
-export type MemberResponse = {
-  id: string;
-  name: string;
-  email: string | null;
-  phone: string | null;
-  role: Role;
-  active: boolean;
-  has_joined: boolean;
-  is_erased: boolean;
-  threshold: string | null;
-  effective_threshold: string;
-  balance: string;
-  is_low_balance: boolean;
-  pending_count: number;
-  open_cash_request: CashRequestResponse | null;
-  created_at: string;
-};
-export type PageMemberResponse = {
-  items: MemberResponse[];
-  next_cursor: string | null;
-};
-export type MemberDetailResponse = {
-  id: string;
-  name: string;
-  email: string | null;
-  phone: string | null;
-  role: Role;
-  active: boolean;
-  has_joined: boolean;
-  is_erased: boolean;
-  threshold: string | null;
-  effective_threshold: string;
-  balance: string;
-  is_low_balance: boolean;
-  pending_count: number;
-  open_cash_request: CashRequestResponse | null;
-  created_at: string;
-  has_records: boolean;
-  deletion_due_at: string | null;
-};
-export type MemberCreate = {
-  id: string;
-  name: string;
-  email: string;
-  phone?: string | null;
-  threshold?: string | null;
-  role?: Role;
-};
-export type MemberUpdate = {
-  name?: string | null;
-  email?: string | null;
-  phone?: string | null;
-  threshold?: string | null;
-  active?: boolean | null;
-};
-export type MembershipUpdate = {
-  name?: string | null;
-  email_alerts?: boolean | null;
-};
 export type Category =
   'travel' | 'materials' | 'food' | 'tools' | 'fuel' | 'other';
 export type ExpenseStatus =
   'draft_local' | 'pending' | 'approved' | 'rejected' | 'withdrawn';
-export type ExpenseEntry = {
+export type ExpenseListItem = {
   id: string;
   member_id: string;
   amount: string;
@@ -1087,26 +946,158 @@ export type ExpenseEntry = {
   site_name: string | null;
   cover_photo_id: string | null;
   is_possible_duplicate: boolean;
-  type: 'expense';
 };
-export type CashKind = 'assignment' | 'return';
-export type CashEntry = {
-  id: string;
-  member_id: string;
-  member_name: string;
-  kind: CashKind;
-  amount: string;
-  original_amount: string;
-  date: string;
-  note: string;
-  confirmed_at: string | null;
-  created_at: string;
-  type: 'cash';
-};
-export type PageUnionExpenseEntryCashEntry = {
-  items: (ExpenseEntry | CashEntry)[];
+export type PageExpenseListItem = {
+  items: ExpenseListItem[];
   next_cursor: string | null;
 };
+export type ExpenseSort = 'newest_date' | 'oldest_submission';
+export type ExpenseDraftResponse = {
+  id: string;
+  member_id: string;
+  amount: string;
+  category: Category;
+  date: string;
+  note: string;
+  site_id: string | null;
+  status: ExpenseStatus;
+  reject_reason: string | null;
+  version: number;
+  stored_photo_ids: string[];
+};
+export type ExpenseCreate = {
+  amount: string;
+  category: Category;
+  date: string;
+  note?: string;
+  site_id?: string | null;
+  id: string;
+};
+export type PhotoResponse = {
+  id: string;
+  blob_path: string;
+  width: number;
+  height: number;
+};
+export type ExpenseWriteResponse = {
+  id: string;
+  member_id: string;
+  amount: string;
+  category: Category;
+  date: string;
+  note: string;
+  site_id: string | null;
+  status: ExpenseStatus;
+  reject_reason: string | null;
+  version: number;
+  photos: PhotoResponse[];
+  reviewed_by: string | null;
+  reviewed_at: string | null;
+  created_at: string;
+  updated_at: string;
+};
+export type ExpenseSubmission = {
+  photo_ids: string[];
+};
+export type DuplicateResponse = {
+  id: string;
+  match: 'photo' | 'amount_and_date';
+  member_name: string;
+  amount: string;
+  date: string;
+  status: ExpenseStatus;
+};
+export type ExpenseDetailResponse = {
+  id: string;
+  member_id: string;
+  amount: string;
+  category: Category;
+  date: string;
+  note: string;
+  site_id: string | null;
+  status: ExpenseStatus;
+  reject_reason: string | null;
+  version: number;
+  photos: PhotoResponse[];
+  reviewed_by: string | null;
+  reviewed_at: string | null;
+  created_at: string;
+  updated_at: string;
+  member_name: string;
+  member_balance: string;
+  is_member_erased: boolean;
+  site_name: string | null;
+  edit_count: number;
+  duplicates: DuplicateResponse[];
+};
+export type ExpenseUpdate = {
+  version: number;
+  amount: string;
+  category: Category;
+  date: string;
+  note?: string;
+  site_id?: string | null;
+  photo_ids: string[];
+};
+export type ExpenseVersion = {
+  version: number;
+};
+export type ExpenseRejection = {
+  version: number;
+  reason: string;
+};
+export type ExpenseAction =
+  | 'submitted'
+  | 'edited'
+  | 'resubmitted'
+  | 'approved'
+  | 'rejected'
+  | 'reopened'
+  | 'withdrawn';
+export type ExpenseChange = {
+  field: 'amount' | 'category' | 'date' | 'note' | 'site' | 'photos';
+  before: string | null;
+  after: string | null;
+};
+export type ExpenseEventResponse = {
+  id: string;
+  action: ExpenseAction;
+  actor_name: string;
+  version: number;
+  reason: string | null;
+  changes: ExpenseChange[];
+  created_at: string;
+};
+export type PageExpenseEventResponse = {
+  items: ExpenseEventResponse[];
+  next_cursor: string | null;
+};
+export type BulkApprovalOutcome =
+  | 'approved'
+  | 'version_conflict'
+  | 'possible_duplicate'
+  | 'not_pending'
+  | 'not_found';
+export type BulkApprovalResult = {
+  id: string;
+  outcome: BulkApprovalOutcome;
+};
+export type BulkApprovalResponse = {
+  items: BulkApprovalResult[];
+};
+export type BulkApprovalItem = {
+  version: number;
+  id: string;
+};
+export type BulkApproval = {
+  items: BulkApprovalItem[];
+};
+export type BodyUploadPhoto = {
+  file: Blob;
+  id?: string | null;
+};
+export type PhotoSize = 'full' | 'thumbnail';
+export type CashKind = 'assignment' | 'return';
 export type CashAssignmentResponse = {
   id: string;
   member_id: string;
@@ -1171,12 +1162,21 @@ export type CashCorrectionCreate = {
 export type CashConfirmation = {
   expected_amount: string;
 };
+export type CashRequestStatus = 'open' | 'fulfilled' | 'declined' | 'cancelled';
+export type CashRequestResponse = {
+  id: string;
+  member_id: string;
+  amount: string;
+  note: string;
+  status: CashRequestStatus;
+  created_at: string;
+};
 export type CashRequestCreate = {
   id: string;
   amount: string;
   note?: string;
 };
-export type ExpenseListItem = {
+export type ExpenseEntry = {
   id: string;
   member_id: string;
   amount: string;
@@ -1191,168 +1191,174 @@ export type ExpenseListItem = {
   site_name: string | null;
   cover_photo_id: string | null;
   is_possible_duplicate: boolean;
+  type: 'expense';
 };
-export type PageExpenseListItem = {
-  items: ExpenseListItem[];
-  next_cursor: string | null;
-};
-export type ExpenseSort = 'newest_date' | 'oldest_submission';
-export type ExpenseDraftResponse = {
+export type CashEntry = {
   id: string;
   member_id: string;
-  amount: string;
-  category: Category;
-  date: string;
-  note: string;
-  site_id: string | null;
-  status: ExpenseStatus;
-  reject_reason: string | null;
-  version: number;
-  stored_photo_ids: string[];
-};
-export type ExpenseCreate = {
-  amount: string;
-  category: Category;
-  date: string;
-  note?: string;
-  site_id?: string | null;
-  id: string;
-};
-export type BulkApprovalOutcome =
-  | 'approved'
-  | 'version_conflict'
-  | 'possible_duplicate'
-  | 'not_pending'
-  | 'not_found';
-export type BulkApprovalResult = {
-  id: string;
-  outcome: BulkApprovalOutcome;
-};
-export type BulkApprovalResponse = {
-  items: BulkApprovalResult[];
-};
-export type BulkApprovalItem = {
-  version: number;
-  id: string;
-};
-export type BulkApproval = {
-  items: BulkApprovalItem[];
-};
-export type PhotoResponse = {
-  id: string;
-  blob_path: string;
-  width: number;
-  height: number;
-};
-export type DuplicateResponse = {
-  id: string;
-  match: 'photo' | 'amount_and_date';
   member_name: string;
+  kind: CashKind;
   amount: string;
-  date: string;
-  status: ExpenseStatus;
-};
-export type ExpenseDetailResponse = {
-  id: string;
-  member_id: string;
-  amount: string;
-  category: Category;
+  original_amount: string;
   date: string;
   note: string;
-  site_id: string | null;
-  status: ExpenseStatus;
-  reject_reason: string | null;
-  version: number;
-  photos: PhotoResponse[];
-  reviewed_by: string | null;
-  reviewed_at: string | null;
+  confirmed_at: string | null;
   created_at: string;
-  updated_at: string;
-  member_name: string;
-  member_balance: string;
-  is_member_erased: boolean;
-  site_name: string | null;
-  edit_count: number;
-  duplicates: DuplicateResponse[];
+  type: 'cash';
 };
-export type ExpenseWriteResponse = {
-  id: string;
-  member_id: string;
-  amount: string;
-  category: Category;
-  date: string;
-  note: string;
-  site_id: string | null;
-  status: ExpenseStatus;
-  reject_reason: string | null;
-  version: number;
-  photos: PhotoResponse[];
-  reviewed_by: string | null;
-  reviewed_at: string | null;
-  created_at: string;
-  updated_at: string;
-};
-export type ExpenseUpdate = {
-  version: number;
-  amount: string;
-  category: Category;
-  date: string;
-  note?: string;
-  site_id?: string | null;
-  photo_ids: string[];
-};
-export type ExpenseSubmission = {
-  photo_ids: string[];
-};
-export type ExpenseVersion = {
-  version: number;
-};
-export type ExpenseRejection = {
-  version: number;
-  reason: string;
-};
-export type ExpenseAction =
-  | 'submitted'
-  | 'edited'
-  | 'resubmitted'
-  | 'approved'
-  | 'rejected'
-  | 'reopened'
-  | 'withdrawn';
-export type ExpenseChange = {
-  field: 'amount' | 'category' | 'date' | 'note' | 'site' | 'photos';
-  before: string | null;
-  after: string | null;
-};
-export type ExpenseEventResponse = {
-  id: string;
-  action: ExpenseAction;
-  actor_name: string;
-  version: number;
-  reason: string | null;
-  changes: ExpenseChange[];
-  created_at: string;
-};
-export type PageExpenseEventResponse = {
-  items: ExpenseEventResponse[];
+export type PageUnionExpenseEntryCashEntry = {
+  items: (ExpenseEntry | CashEntry)[];
   next_cursor: string | null;
 };
-export type BodyUploadPhoto = {
-  file: Blob;
-  id?: string | null;
-};
-export type PhotoSize = 'full' | 'thumbnail';
-export type PageSiteResponse = {
-  items: SiteResponse[];
-  next_cursor: string | null;
-};
-export type SiteCreate = {
+export type Role = 'admin' | 'employee';
+export type MemberResponse = {
   id: string;
   name: string;
+  email: string | null;
+  phone: string | null;
+  role: Role;
+  active: boolean;
+  has_joined: boolean;
+  is_erased: boolean;
+  threshold: string | null;
+  effective_threshold: string;
+  balance: string;
+  is_low_balance: boolean;
+  pending_count: number;
+  open_cash_request: CashRequestResponse | null;
+  created_at: string;
 };
-export type SiteUpdate = {
+export type PageMemberResponse = {
+  items: MemberResponse[];
+  next_cursor: string | null;
+};
+export type MemberDetailResponse = {
+  id: string;
+  name: string;
+  email: string | null;
+  phone: string | null;
+  role: Role;
+  active: boolean;
+  has_joined: boolean;
+  is_erased: boolean;
+  threshold: string | null;
+  effective_threshold: string;
+  balance: string;
+  is_low_balance: boolean;
+  pending_count: number;
+  open_cash_request: CashRequestResponse | null;
+  created_at: string;
+  has_records: boolean;
+  deletion_due_at: string | null;
+};
+export type MemberCreate = {
+  id: string;
+  name: string;
+  email: string;
+  phone?: string | null;
+  threshold?: string | null;
+  role?: Role;
+};
+export type MemberUpdate = {
   name?: string | null;
+  email?: string | null;
+  phone?: string | null;
+  threshold?: string | null;
   active?: boolean | null;
+};
+export type MembershipUpdate = {
+  name?: string | null;
+  email_alerts?: boolean | null;
+};
+export type PlanStatus = 'trial' | 'active' | 'expired';
+export type OrganizationResponse = {
+  id: string;
+  name: string;
+  currency: string;
+  default_threshold: string;
+  plan_status: PlanStatus;
+  trial_ends_at: string;
+  trial_days_remaining: number;
+  subscription_expires_at: string | null;
+  is_closing: boolean;
+};
+export type OrganizationCreate = {
+  id: string;
+  name: string;
+  default_threshold?: string;
+  admin_name?: string | null;
+};
+export type OrganizationUpdate = {
+  name?: string | null;
+  default_threshold?: string | null;
+};
+export type AdminDashboardResponse = {
+  total_cash_out: string;
+  held_total: string;
+  owed_total: string;
+  employee_count: number;
+  pending_count: number;
+  pending_total: string;
+  oldest_pending_date: string | null;
+  unread_count: number;
+};
+export type SiteResponse = {
+  id: string;
+  name: string;
+  active: boolean;
+};
+export type EmployeeDashboardResponse = {
+  balance: string;
+  recent_expense_ids: string[];
+  effective_threshold: string;
+  is_low_balance: boolean;
+  month_start: string;
+  month_assigned_total: string;
+  month_expense_total: string;
+  open_cash_request: CashRequestResponse | null;
+  unread_count: number;
+  sites: SiteResponse[];
+};
+export type Language = 'en' | 'hi';
+export type CodeRequest = {
+  email: string;
+  language?: Language;
+};
+export type SessionResponse = {
+  token: string;
+};
+export type CodeVerification = {
+  email: string;
+  code: string;
+};
+export type DeletionStatus = 'open' | 'done';
+export type DeletionRequestResponse = {
+  id: string;
+  member_id: string | null;
+  status: DeletionStatus;
+  closes_business: boolean;
+  requested_at: string;
+  due_at: string;
+};
+export type MembershipResponse = {
+  id: string;
+  name: string;
+  role: Role;
+  active: boolean;
+  email_alerts: boolean;
+  is_last_admin: boolean;
+  organization: OrganizationResponse;
+  deletion_request: DeletionRequestResponse | null;
+};
+export type AccountResponse = {
+  id: string;
+  email: string;
+  language: Language;
+  memberships: MembershipResponse[];
+  deletion_request: DeletionRequestResponse | null;
+};
+export type AccountUpdate = {
+  language: Language;
 };
 export type NotificationType =
   | 'expense_submitted'
@@ -1395,6 +1401,18 @@ export type DevicePlatform = 'android' | 'ios';
 export type DeviceRegistration = {
   token: string;
   platform: DevicePlatform;
+};
+export type PageSiteResponse = {
+  items: SiteResponse[];
+  next_cursor: string | null;
+};
+export type SiteCreate = {
+  id: string;
+  name: string;
+};
+export type SiteUpdate = {
+  name?: string | null;
+  active?: boolean | null;
 };
 export type CategoryTotal = {
   total: string;
@@ -1467,25 +1485,21 @@ export type DeletionRequestCreate = {
   business_name?: string | null;
 };
 export const {
-  useRequestCodeMutation,
-  useVerifyCodeMutation,
-  useRevokeSessionMutation,
-  useGetAccountQuery,
-  useUpdateAccountMutation,
-  useCreateOrganizationMutation,
-  useGetOrganizationQuery,
-  useUpdateOrganizationMutation,
-  useGetAdminDashboardQuery,
-  useGetEmployeeDashboardQuery,
-  useListMembersQuery,
-  useCreateMemberMutation,
-  useGetMemberQuery,
-  useUpdateMemberMutation,
-  useDeleteMemberMutation,
-  useResendInviteMutation,
-  useUpdateMembershipMutation,
-  useListMemberTimelineQuery,
-  useListDayTimelineQuery,
+  useGetHealthQuery,
+  useGetReadinessQuery,
+  useListExpensesQuery,
+  useCreateExpenseMutation,
+  useSubmitExpenseMutation,
+  useGetExpenseQuery,
+  useUpdateExpenseMutation,
+  useApproveExpenseMutation,
+  useRejectExpenseMutation,
+  useReopenExpenseMutation,
+  useWithdrawExpenseMutation,
+  useListExpenseHistoryQuery,
+  useApproveExpensesMutation,
+  useUploadPhotoMutation,
+  useGetPhotoQuery,
   useListCashAssignmentsQuery,
   useCreateCashAssignmentMutation,
   useCreateCashReturnMutation,
@@ -1495,25 +1509,31 @@ export const {
   useCreateCashRequestMutation,
   useDeclineCashRequestMutation,
   useCancelCashRequestMutation,
-  useListExpensesQuery,
-  useCreateExpenseMutation,
-  useApproveExpensesMutation,
-  useGetExpenseQuery,
-  useUpdateExpenseMutation,
-  useSubmitExpenseMutation,
-  useApproveExpenseMutation,
-  useRejectExpenseMutation,
-  useReopenExpenseMutation,
-  useWithdrawExpenseMutation,
-  useListExpenseHistoryQuery,
-  useUploadPhotoMutation,
-  useGetPhotoQuery,
-  useListSitesQuery,
-  useCreateSiteMutation,
-  useUpdateSiteMutation,
+  useListMemberTimelineQuery,
+  useListDayTimelineQuery,
+  useListMembersQuery,
+  useCreateMemberMutation,
+  useGetMemberQuery,
+  useUpdateMemberMutation,
+  useDeleteMemberMutation,
+  useResendInviteMutation,
+  useUpdateMembershipMutation,
+  useCreateOrganizationMutation,
+  useGetOrganizationQuery,
+  useUpdateOrganizationMutation,
+  useGetAdminDashboardQuery,
+  useGetEmployeeDashboardQuery,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useRevokeSessionMutation,
+  useGetAccountQuery,
+  useUpdateAccountMutation,
   useListNotificationsQuery,
   useMarkNotificationsReadMutation,
   useRegisterDeviceMutation,
+  useListSitesQuery,
+  useCreateSiteMutation,
+  useUpdateSiteMutation,
   useGetReportQuery,
   useExportWorkbookQuery,
   useExportBillsQuery,
