@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import Result, Row, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import aliased
 from sqlmodel import and_, col
@@ -78,7 +78,7 @@ async def _fetch_expenses(
         .where(col(ReceiptPhoto.expense_id) == Expense.id, col(ReceiptPhoto.position).is_not(None))
         .scalar_subquery()
     )
-    result = await connection.execute(
+    result: Result[*tuple[Any, ...]] = await connection.execute(
         select(
             col(Expense.id),
             col(Expense.date),
@@ -106,7 +106,7 @@ async def _fetch_cash_rows(
 ) -> Sequence[ExportRow]:
     """Returns originals and corrections. Each `entry_id` is first seen on its original."""
     entry_id = func.coalesce(CashAssignment.original_id, CashAssignment.id)
-    result = await connection.execute(
+    result: Result[*tuple[Any, ...]] = await connection.execute(
         select(
             entry_id.label("entry_id"),
             col(CashAssignment.date),

@@ -11,6 +11,7 @@ from openpyxl import Workbook
 from openpyxl.cell import Cell
 from openpyxl.styles import Alignment, Border, Font, PatternFill, Side
 from openpyxl.utils import get_column_letter
+from openpyxl.worksheet.dimensions import SheetFormatProperties
 from openpyxl.worksheet.page import PageMargins
 from openpyxl.worksheet.properties import PageSetupProperties
 from openpyxl.worksheet.worksheet import Worksheet
@@ -19,7 +20,8 @@ from rokad.reports.cells import DATE_FORMAT, MAX_COLUMN_WIDTH, Value, build_cell
 
 COLUMN_PADDING = 2
 FILTER_BUTTON_WIDTH = 3
-LINE_HEIGHT = 15
+# In points. Devanagari is clipped at the default of 15.
+LINE_HEIGHT = 19
 CELL_CACHE_SIZE = 1024
 
 HEADING_FONT = Font(name="Calibri", size=16, bold=True)
@@ -55,6 +57,9 @@ class SheetWriter:
     def __init__(self, workbook: Workbook, title: str, tables: Sequence[Table]) -> None:
         self.sheet: Worksheet = workbook.create_sheet(title)
         self._row_count = 0
+        self.sheet.sheet_format = SheetFormatProperties(
+            defaultRowHeight=LINE_HEIGHT, customHeight=True
+        )
         self.sheet.sheet_properties.pageSetUpPr = PageSetupProperties(fitToPage=True)
         self.sheet.page_setup.paperSize = int(Worksheet.PAPERSIZE_A4)
         self.sheet.page_setup.fitToHeight = 0
@@ -65,7 +70,7 @@ class SheetWriter:
 
     def append_row(self, cells: Sequence[Cell | Value] = (), line_count: int = 1) -> None:
         self._row_count += 1
-        # LibreOffice does not grow a row to fit wrapped text, and would hide all but one line.
+        # A row does not grow to fit wrapped text, and would hide all but one line of it.
         if line_count > 1:
             self.sheet.row_dimensions[self._row_count].height = line_count * LINE_HEIGHT
         self.sheet.append(list(cells))

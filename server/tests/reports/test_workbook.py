@@ -10,6 +10,7 @@ from rokad.reports import export_data
 from rokad.reports.errors import MAX_EXPORT_ROW_COUNT
 from rokad.reports.export_process import create_workbook
 from rokad.reports.filters import ReportFilter
+from rokad.reports.spreadsheet import LINE_HEIGHT
 from tests.support.clients import get_error
 from tests.support.money import (
     post_assignment,
@@ -137,7 +138,7 @@ def test_row_grows_to_fit_a_long_note(factory, admin, employee):
 
     dimensions = export_workbook(admin)["Expenses"].row_dimensions
 
-    assert (dimensions[2].height, dimensions[3].height) == (None, 45)
+    assert (dimensions[2].height, dimensions[3].height) == (None, 3 * LINE_HEIGHT)
 
 
 @pytest.mark.parametrize(
