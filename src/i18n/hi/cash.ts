@@ -1,3 +1,75 @@
 import type {cash as english} from '../en/cash';
 
-export const cash: typeof english = {};
+export const cash: typeof english = {
+  quickAmounts: 'झटपट रकम',
+  enterAmount: 'रकम लिखें, या नीचे से चुनें',
+  currentBalance: 'अभी बाकी {{amount}}',
+  resultingBalance: 'इसके बाद बाकी {{amount}}',
+  assign: {
+    action: 'कैश दें',
+    submit: '{{amount}} दें',
+    confirmTitle: '{{name}} को {{amount}} दें?',
+    largeAmount: 'यह बड़ी रकम है। आगे बढ़ने से पहले एक बार देख लें।',
+    requestClosed:
+      'यह माँग अब खुली नहीं है। हो सकता है किसी दूसरे एडमिन ने कैश दे दिया हो।',
+    saved: '{{name}} को {{amount}} दिए',
+  },
+  return: {
+    action: 'कैश वापस लें',
+    submit: '{{amount}} वापस लें',
+    all: 'पूरे {{amount}}',
+    overBalance: 'उनके पास सिर्फ़ {{amount}} बचे हैं',
+    saved: '{{name}} से {{amount}} वापस लिए',
+  },
+  alreadySaved: {
+    title: '{{amount}} पहले ही दर्ज हो चुके हैं',
+    message:
+      'आपकी पिछली कोशिश सफल रही थी, और कुछ भी दो बार दर्ज नहीं हुआ। यह सही न हो तो इसे खोलकर सुधारें।',
+    open: 'यह रिकॉर्ड खोलें',
+  },
+  detail: {
+    kind: {assignment: 'कैश दिया', return: 'कैश लौटाया'},
+    member: {assignment: 'किसे दिया', return: 'किसने लौटाया'},
+    recordedBy: 'किसने दर्ज किया',
+    received: 'मिल गया',
+    receivedAt: 'पुष्टि की',
+    unconfirmed: 'पुष्टि बाकी',
+    cancelled: 'रद्द',
+    originalAmount: 'पहले {{amount}} दर्ज थे',
+    corrections: 'सुधार',
+    correction: '{{previousAmount}} से बदलकर {{amount}}',
+    confirm: 'मुझे यह मिल गया',
+    confirmHint: 'आपको इतनी रकम न मिली हो तो एडमिन से सुधारने को कहें।',
+    confirmed: 'मिलने की पुष्टि हो गई',
+    correct: 'रकम सुधारें',
+  },
+  correct: {
+    amount: 'सही रकम',
+    cancelHint: 'यह रिकॉर्ड रद्द करने के लिए 0 लिखें',
+    reason: 'वजह',
+    reasonHint: 'यह {{name}} को दिखेगी। पहली रकम भी दिखती रहेगी।',
+    reasonRequired: 'रकम बदलने की वजह लिखें',
+    tooSmall: 'रद्द करने के लिए 0 लिखें, या कम से कम ₹1',
+    submit: 'सुधार सेव करें',
+    submitCancellation: 'यह रिकॉर्ड रद्द करें',
+    changed: 'किसी ने अभी इसे सुधारकर {{amount}} किया है।',
+    confirmTitle: 'इसे {{amount}} कर दें?',
+    negativeBalance:
+      'बचा कैश शून्य से कम हो जाएगा: बिज़नेस को {{name}} के {{amount}} देने होंगे।',
+    saved: 'रकम सुधार दी',
+    cancelled: 'रिकॉर्ड रद्द कर दिया',
+  },
+  request: {
+    hint: 'आपके एडमिन को सूचना मिलेगी',
+    submit: '{{amount}} माँगें',
+    action: 'कैश माँगें',
+    sent: 'आपने {{amount}} माँगे हैं',
+    waiting: 'एडमिन के जवाब का इंतज़ार',
+    askedAt: 'कब माँगा',
+    oneAtATime: 'दूसरी रकम माँगने के लिए पहले यह माँग रद्द करें।',
+    cancel: 'माँग रद्द करें',
+    cancelTitle: '{{amount}} की माँग रद्द करें?',
+    keep: 'माँग रहने दें',
+    cancelled: 'माँग रद्द कर दी',
+  },
+};

@@ -1,6 +1,90 @@
-import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useGetAdminDashboardQuery} from '../../api';
+import {CardSkeleton, EmptyState, PagedList, RowsSkeleton, SectionHeader, type Action} from '../../components';
+import {useLoadState, useMembership} from '../../hooks';
+import {BusinessBanner} from './BusinessBanner';
+import {BusinessSummary} from './BusinessSummary';
+import {EmployeeSearch} from './EmployeeSearch';
+import {MemberRow} from './MemberRow';
+import {useEmployeeSearch} from './useEmployeeSearch';
+import {usePlanGuard} from './usePlanGuard';
+
+const MIN_SEARCH_EMPLOYEE_COUNT = 9;
 
 export function AdminHomeScreen(): ReactElement {
-  return <View />;
+  const {t} = useTranslation(['members', 'common']);
+  const navigation = useNavigation();
+  const requirePlan = usePlanGuard();
+  const {organization} = useMembership();
+  const [searchText, setSearchText] = useState('');
+  const dashboard = useLoadState(useGetAdminDashboardQuery());
+  const employees = useEmployeeSearch(searchText);
+  const employeeCount = dashboard.data?.employee_count ?? 0;
+
+  const addAction: Action | undefined = organization.is_closing
+    ? undefined
+    : {
+        label: t('form.add.employee'),
+        icon: 'plus',
+        onPress: requirePlan(() => navigation.navigate('MemberForm', {role: 'employee'})),
+      };
+
+  return (
+    <PagedList
+      query={{
+        ...employees,
+        data: dashboard.data && employees.data,
+        errorMessage: employees.errorMessage ?? dashboard.errorMessage,
+      }}
+      getKey={member => member.id}
+      renderItem={member => <MemberRow member={member} />}
+      header={
+        <>
+          <BusinessBanner />
+          {dashboard.data && <BusinessSummary dashboard={dashboard.data} />}
+          {employeeCount > 0 && (
+            <SectionHeader
+              title={t('home.employees')}
+              action={
+                addAction && {
+                  ...addAction,
+                  label: t('common:actions.add'),
+                  accessibilityLabel: addAction.label,
+                }
+              }
+            />
+          )}
+          {(employeeCount >= MIN_SEARCH_EMPLOYEE_COUNT || searchText !== '') && (
+            <EmployeeSearch value={searchText} onChange={setSearchText} />
+          )}
+        </>
+      }
+      skeleton={
+        <>
+          {!dashboard.data && <CardSkeleton />}
+          <RowsSkeleton />
+        </>
+      }
+      empty={
+        searchText === '' ? (
+          <EmptyState
+            icon="account-plus-outline"
+            title={t('home.emptyTitle')}
+            message={t('home.emptyMessage')}
+            action={addAction}
+          />
+        ) : (
+          <EmptyState
+            icon="account-search-outline"
+            tone="neutral"
+            title={t('home.noMatchTitle')}
+            message={t('home.noMatchMessage')}
+          />
+        )
+      }
+    />
+  );
 }

@@ -1,6 +1,36 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
 
-export function AdminsScreen(): ReactElement {
-  return <View />;
+import {useMembersInfiniteQuery} from '../../api';
+import {Banner, Button, PagedList, RowsSkeleton} from '../../components';
+import {useMembership, usePagedLoadState} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {MemberRow} from './MemberRow';
+import {usePlanGuard} from './usePlanGuard';
+
+export function AdminsScreen({navigation}: ScreenProps<'Admins'>): ReactElement {
+  const {t} = useTranslation('members');
+  const requirePlan = usePlanGuard();
+  const {organization} = useMembership();
+  const admins = usePagedLoadState(useMembersInfiniteQuery({role: 'admin'}));
+  return (
+    <PagedList
+      query={admins}
+      getKey={member => member.id}
+      renderItem={member => <MemberRow member={member} />}
+      header={<Banner tone="primary" message={t('admins.explanation')} />}
+      skeleton={<RowsSkeleton rowCount={2} />}
+      // The list always contains the viewer.
+      empty={null}
+      footer={
+        !organization.is_closing && (
+          <Button
+            icon="plus"
+            label={t('form.add.admin')}
+            onPress={requirePlan(() => navigation.navigate('MemberForm', {role: 'admin'}))}
+          />
+        )
+      }
+    />
+  );
 }

@@ -1,6 +1,96 @@
+import {skipToken} from '@reduxjs/toolkit/query';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
 
-export function CashDetailScreen(): ReactElement {
-  return <View />;
+import {useConfirmCashAssignmentMutation, useGetCashAssignmentQuery, useGetMemberQuery, type CashAssignmentResponse} from '../../api';
+import {Badge, Button, QueryState, Screen, Text} from '../../components';
+import {useLoadState, useMembership, useRunAction} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {formatMoney, parseApiAmount} from '../../utils';
+import {AmountSummary} from './AmountSummary';
+import {CashFacts} from './CashFacts';
+
+function isUnconfirmed(cash: CashAssignmentResponse): boolean {
+  return cash.kind === 'assignment' && cash.confirmed_at === null && parseApiAmount(cash.amount) > 0;
+}
+
+function CashSummary({cash}: {cash: CashAssignmentResponse}): ReactElement {
+  const {t} = useTranslation('cash');
+  const isAssignment = cash.kind === 'assignment';
+  const isCancelled = parseApiAmount(cash.amount) === 0;
+  return (
+    <AmountSummary
+      icon={isAssignment ? 'cash-plus' : 'cash-refund'}
+      tone={isAssignment && !isCancelled ? 'success' : 'neutral'}
+      label={t(`detail.kind.${cash.kind}`)}
+      amount={cash.amount}>
+      {cash.amount !== cash.original_amount && (
+        <Text variant="small" color="textSecondary" align="center">
+          {t('detail.originalAmount', {amount: formatMoney(cash.original_amount)})}
+        </Text>
+      )}
+      {isCancelled && <Badge tone="neutral" icon="cancel" label={t('detail.cancelled')} />}
+      {isUnconfirmed(cash) && <Badge tone="warning" icon="clock-outline" label={t('detail.unconfirmed')} />}
+      {cash.confirmed_at !== null && <Badge tone="success" icon="check" label={t('detail.received')} />}
+    </AmountSummary>
+  );
+}
+
+function ConfirmReceiptButton({cash}: {cash: CashAssignmentResponse}): ReactElement {
+  const {t} = useTranslation('cash');
+  const runAction = useRunAction();
+  const [confirmCash] = useConfirmCashAssignmentMutation();
+  const confirmation = {cashAssignmentId: cash.id, cashConfirmation: {expected_amount: cash.amount}};
+  return (
+    <>
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('detail.confirmHint')}
+      </Text>
+      <Button
+        variant="success"
+        icon="check"
+        label={t('detail.confirm')}
+        onPress={() => runAction(confirmCash(confirmation).unwrap(), t('detail.confirmed'))}
+      />
+    </>
+  );
+}
+
+export function CashDetailScreen({route, navigation}: ScreenProps<'CashDetail'>): ReactElement {
+  const {t} = useTranslation('cash');
+  const {role, organization} = useMembership();
+  const query = useLoadState(useGetCashAssignmentQuery(route.params));
+  const cash = query.data;
+  const isAdmin = role === 'admin';
+  const member = useGetMemberQuery(isAdmin && cash ? {memberId: cash.member_id} : skipToken).currentData;
+
+  function renderAction(): ReactElement | null {
+    if (!cash || organization.is_closing || member?.is_erased) {
+      return null;
+    }
+    if (isAdmin) {
+      return (
+        <Button
+          variant="outline"
+          icon="pencil-outline"
+          label={t('detail.correct')}
+          onPress={() => navigation.navigate('CorrectCash', route.params)}
+        />
+      );
+    }
+    return isUnconfirmed(cash) ? <ConfirmReceiptButton cash={cash} /> : null;
+  }
+
+  return (
+    <Screen footer={renderAction()} onRefresh={query.refetch}>
+      <QueryState query={query}>
+        {data => (
+          <>
+            <CashSummary cash={data} />
+            <CashFacts cash={data} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
 }

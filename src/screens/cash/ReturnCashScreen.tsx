@@ -1,6 +1,36 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
 
-export function ReturnCashScreen(): ReactElement {
-  return <View />;
+import {useCreateCashReturnMutation, useGetMemberQuery, type CashReturnCreate} from '../../api';
+import {useLoadState} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {formatMoney, parseApiAmount} from '../../utils';
+import {FormPlaceholder} from './FormPlaceholder';
+import {TransferForm} from './TransferForm';
+
+export function ReturnCashScreen({route}: ScreenProps<'ReturnCash'>): ReactElement {
+  const {t} = useTranslation('cash');
+  const query = useLoadState(useGetMemberQuery({memberId: route.params.memberId}));
+  const [createReturn] = useCreateCashReturnMutation();
+  const member = query.data;
+  if (!member) {
+    return <FormPlaceholder query={query} />;
+  }
+  const {name} = member;
+  const balance = parseApiAmount(member.balance);
+
+  // The server enforces the balance limit. A check here would block the retry of a return that is already stored.
+  async function returnCash(body: CashReturnCreate): Promise<string> {
+    await createReturn({cashReturnCreate: body}).unwrap();
+    return t('return.saved', {amount: formatMoney(body.amount), name});
+  }
+
+  return (
+    <TransferForm
+      direction="return"
+      member={member}
+      quickAmounts={balance > 0 ? [{value: balance, label: t('return.all', {amount: formatMoney(balance)})}] : []}
+      onSave={returnCash}
+    />
+  );
 }

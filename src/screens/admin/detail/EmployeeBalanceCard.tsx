@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {MemberResponse} from '../../../api';
+import {Amount, Button, ButtonRow, Card, Text} from '../../../components';
+import {useFittingFontSize} from '../../../components/money/useFittingFontSize';
+import {spacing, useTheme} from '../../../theme';
+import {formatMoney, parseApiAmount} from '../../../utils';
+import {MemberBadge} from '../MemberBadge';
+import {getMemberName} from '../memberText';
+import {usePlanGuard} from '../usePlanGuard';
+
+interface EmployeeBalanceCardProps {
+  member: MemberResponse;
+  isReadOnly: boolean;
+}
+
+export function EmployeeBalanceCard({member, isReadOnly}: EmployeeBalanceCardProps): ReactElement {
+  const {t} = useTranslation(['members', 'cash']);
+  const navigation = useNavigation();
+  const requirePlan = usePlanGuard();
+  const {typography} = useTheme().theme;
+  const balance = parseApiAmount(member.balance);
+  const fontSize = useFittingFontSize(formatMoney(balance), typography.variants.balance.fontSize);
+  const canAssign = !isReadOnly && member.active;
+  const canTakeBack = !isReadOnly && balance > 0;
+  const memberId = member.id;
+
+  return (
+    <Card>
+      <View accessible>
+        <Text variant="caption" color="textSecondary">
+          {t('detail.balance')}
+        </Text>
+        <View style={styles.figure}>
+          <Amount value={balance} variant="balance" style={{fontSize}} />
+          <MemberBadge member={member} />
+        </View>
+        {balance < 0 && (
+          <Text color="danger">
+            {t('detail.owed', {name: getMemberName(member), amount: formatMoney(-balance)})}
+          </Text>
+        )}
+        {balance >= 0 && member.active && (
+          <Text variant="caption" color="textSecondary">
+            {t('detail.alertAt', {amount: formatMoney(member.effective_threshold)})}
+          </Text>
+        )}
+      </View>
+      {(canAssign || canTakeBack) && (
+        <ButtonRow>
+          {canAssign && (
+            <Button label={t('cash:assign.action')} onPress={requirePlan(() => navigation.navigate('AssignCash', {memberId}))} />
+          )}
+          {canTakeBack && (
+            <Button variant="outline" label={t('cash:return.action')} onPress={() => navigation.navigate('ReturnCash', {memberId})} />
+          )}
+        </ButtonRow>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

@@ -1,0 +1,36 @@
+import type {MemberResponse} from '../../api';
+import {i18n} from '../../i18n';
+import {formatDate, formatMoney, getCalendarDate, joinDetails} from '../../utils';
+
+/** The stored name of an erased member is English, so it is replaced by a translation. */
+export function getMemberName({name, role, is_erased}: MemberResponse): string {
+  if (!is_erased) {
+    return name;
+  }
+  return role === 'admin'
+    ? i18n.t('members:status.formerAdmin')
+    : i18n.t('members:status.formerEmployee');
+}
+
+/** The line under an employee's name in the list. */
+export function describeEmployee(member: MemberResponse): string {
+  const pendingText =
+    member.pending_count > 0 &&
+    i18n.t('members:status.pending', {pendingCount: member.pending_count});
+  if (member.is_erased) {
+    return i18n.t('members:status.erased');
+  }
+  if (member.active && member.open_cash_request) {
+    const amount = formatMoney(member.open_cash_request.amount);
+    return joinDetails(i18n.t('members:status.askedFor', {amount}), pendingText);
+  }
+  if (member.active && !member.has_joined) {
+    const date = formatDate(getCalendarDate(member.created_at));
+    // The row has one badge, and "Low" takes precedence there.
+    return joinDetails(
+      member.is_low_balance && i18n.t('members:status.notJoined'),
+      pendingText || i18n.t('members:status.invited', {date}),
+    );
+  }
+  return pendingText || i18n.t('members:status.nothingPending');
+}
