@@ -50,7 +50,10 @@ export function useFormSubmit<Values extends FieldValues>({
     } catch (error) {
       const {code} = toApiError(error);
       const isInline = applyFieldErrors(error, form.setError, errorFields);
-      setFailure({code, message: isInline ? undefined : getErrorMessage(error)});
+      setFailure({
+        code,
+        message: isInline ? undefined : getErrorMessage(error),
+      });
       if (code === 'plan_expired') {
         navigation.navigate('Subscribe');
       }

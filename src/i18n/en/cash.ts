@@ -37,7 +37,8 @@ export const cash = {
     corrections: 'Corrections',
     correction: '{{previousAmount}} changed to {{amount}}',
     confirm: 'I received this',
-    confirmHint: 'If the amount is not what you got, ask your admin to correct it.',
+    confirmHint:
+      'If the amount is not what you got, ask your admin to correct it.',
     confirmed: 'Marked as received',
     correct: 'Correct amount',
   },

@@ -3,7 +3,14 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useGetAdminDashboardQuery} from '../../api';
-import {CardSkeleton, EmptyState, PagedList, RowsSkeleton, SectionHeader, type Action} from '../../components';
+import {
+  CardSkeleton,
+  EmptyState,
+  PagedList,
+  RowsSkeleton,
+  SectionHeader,
+  type Action,
+} from '../../components';
 import {useLoadState, useMembership} from '../../hooks';
 import {BusinessBanner} from './BusinessBanner';
 import {BusinessSummary} from './BusinessSummary';
@@ -29,7 +36,9 @@ export function AdminHomeScreen(): ReactElement {
     : {
         label: t('form.add.employee'),
         icon: 'plus',
-        onPress: requirePlan(() => navigation.navigate('MemberForm', {role: 'employee'})),
+        onPress: requirePlan(() =>
+          navigation.navigate('MemberForm', {role: 'employee'}),
+        ),
       };
 
   return (
@@ -57,7 +66,8 @@ export function AdminHomeScreen(): ReactElement {
               }
             />
           )}
-          {(employeeCount >= MIN_SEARCH_EMPLOYEE_COUNT || searchText !== '') && (
+          {(employeeCount >= MIN_SEARCH_EMPLOYEE_COUNT ||
+            searchText !== '') && (
             <EmployeeSearch value={searchText} onChange={setSearchText} />
           )}
         </>

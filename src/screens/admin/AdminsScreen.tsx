@@ -8,7 +8,9 @@ import type {ScreenProps} from '../../navigation/types';
 import {MemberRow} from './MemberRow';
 import {usePlanGuard} from './usePlanGuard';
 
-export function AdminsScreen({navigation}: ScreenProps<'Admins'>): ReactElement {
+export function AdminsScreen({
+  navigation,
+}: ScreenProps<'Admins'>): ReactElement {
   const {t} = useTranslation('members');
   const requirePlan = usePlanGuard();
   const {organization} = useMembership();
@@ -27,7 +29,9 @@ export function AdminsScreen({navigation}: ScreenProps<'Admins'>): ReactElement 
           <Button
             icon="plus"
             label={t('form.add.admin')}
-            onPress={requirePlan(() => navigation.navigate('MemberForm', {role: 'admin'}))}
+            onPress={requirePlan(() =>
+              navigation.navigate('MemberForm', {role: 'admin'}),
+            )}
           />
         )
       }

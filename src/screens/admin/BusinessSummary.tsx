@@ -3,9 +3,20 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {AdminDashboardResponse} from '../../api';
-import {BalanceCard, IconAvatar, ListRow, RowGroup, type Stat} from '../../components';
+import {
+  BalanceCard,
+  IconAvatar,
+  ListRow,
+  RowGroup,
+  type Stat,
+} from '../../components';
 import {useMembership} from '../../hooks';
-import {formatDate, formatMoney, joinDetails, parseApiAmount} from '../../utils';
+import {
+  formatDate,
+  formatMoney,
+  joinDetails,
+  parseApiAmount,
+} from '../../utils';
 
 /** The total cash out, and the way into the review queue. */
 export function BusinessSummary({
@@ -19,15 +30,24 @@ export function BusinessSummary({
 
   const planStat: Stat =
     plan_status === 'trial'
-      ? {label: t('home.trial'), value: t('home.trialDays', {count: trial_days_remaining})}
+      ? {
+          label: t('home.trial'),
+          value: t('home.trialDays', {count: trial_days_remaining}),
+        }
       : {label: t('home.plan'), value: t(`home.planStatus.${plan_status}`)};
   // When nothing is owed, "With staff" would only repeat the total.
   const cashStats: Stat[] =
     parseApiAmount(dashboard.owed_total) === 0
       ? [{label: t('home.toReview'), value: String(dashboard.pending_count)}]
       : [
-          {label: t('home.withStaff'), value: formatMoney(dashboard.held_total)},
-          {label: t('home.owedToStaff'), value: formatMoney(dashboard.owed_total)},
+          {
+            label: t('home.withStaff'),
+            value: formatMoney(dashboard.held_total),
+          },
+          {
+            label: t('home.owedToStaff'),
+            value: formatMoney(dashboard.owed_total),
+          },
         ];
 
   return (
@@ -44,7 +64,9 @@ export function BusinessSummary({
             subtitle={joinDetails(
               formatMoney(dashboard.pending_total),
               dashboard.oldest_pending_date &&
-                t('home.oldestPending', {date: formatDate(dashboard.oldest_pending_date)}),
+                t('home.oldestPending', {
+                  date: formatDate(dashboard.oldest_pending_date),
+                }),
             )}
             leading={<IconAvatar icon="clock-outline" tone="warning" />}
             hasChevron

@@ -11,7 +11,10 @@ interface DeleteMemberButtonProps {
   onDeleted: () => void;
 }
 
-export function DeleteMemberButton({member: {id, name, role}, onDeleted}: DeleteMemberButtonProps): ReactElement {
+export function DeleteMemberButton({
+  member: {id, name, role},
+  onDeleted,
+}: DeleteMemberButtonProps): ReactElement {
   const {t} = useTranslation(['members', 'common']);
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -28,12 +31,24 @@ export function DeleteMemberButton({member: {id, name, role}, onDeleted}: Delete
     if (!isConfirmed) {
       return;
     }
-    if (await runAction(deleteMember({memberId: id}).unwrap(), t('form.deleted', {name}))) {
+    if (
+      await runAction(
+        deleteMember({memberId: id}).unwrap(),
+        t('form.deleted', {name}),
+      )
+    ) {
       onDeleted();
       // The member's detail screen lies under this form, and closes with it.
       navigation.dispatch(StackActions.pop(2));
     }
   }
 
-  return <Button variant="dangerTonal" icon="trash-can-outline" label={t(`form.delete.${role}`)} onPress={handlePress} />;
+  return (
+    <Button
+      variant="dangerTonal"
+      icon="trash-can-outline"
+      label={t(`form.delete.${role}`)}
+      onPress={handlePress}
+    />
+  );
 }

@@ -11,7 +11,10 @@ interface EmployeeSearchProps {
   onChange: (value: string) => void;
 }
 
-export function EmployeeSearch({value, onChange}: EmployeeSearchProps): ReactElement {
+export function EmployeeSearch({
+  value,
+  onChange,
+}: EmployeeSearchProps): ReactElement {
   const {t} = useTranslation('members');
   const styles = useStyles();
   return (
@@ -30,7 +33,11 @@ export function EmployeeSearch({value, onChange}: EmployeeSearchProps): ReactEle
         style={styles.input}
       />
       {value !== '' && (
-        <IconButton icon="close" label={t('home.clearSearch')} onPress={() => onChange('')} />
+        <IconButton
+          icon="close"
+          label={t('home.clearSearch')}
+          onPress={() => onChange('')}
+        />
       )}
     </View>
   );

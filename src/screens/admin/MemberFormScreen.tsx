@@ -3,8 +3,20 @@ import {useLayoutEffect, type ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {useGetMemberQuery, type MemberDetailResponse, type Role} from '../../api';
-import {Banner, Card, CardSkeleton, FormScreen, QueryPlaceholder, Screen, TextField} from '../../components';
+import {
+  useGetMemberQuery,
+  type MemberDetailResponse,
+  type Role,
+} from '../../api';
+import {
+  Banner,
+  Card,
+  CardSkeleton,
+  FormScreen,
+  QueryPlaceholder,
+  Screen,
+  TextField,
+} from '../../components';
 import {useLoadState, useMembership} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {formatAmountInput, formatMoney, parseAmountInput} from '../../utils';
@@ -24,8 +36,13 @@ function useScreenTitle(title: string): void {
 function MemberForm({role, member}: MemberFormProps): ReactElement {
   const {t} = useTranslation(['members', 'common']);
   const {id: ownId, organization} = useMembership();
-  const {control, submit, errorMessage, allowLeaving} = useMemberForm(role, member);
-  const threshold = parseAmountInput(useWatch({control, name: 'threshold'})).paise;
+  const {control, submit, errorMessage, allowLeaving} = useMemberForm(
+    role,
+    member,
+  );
+  const threshold = parseAmountInput(
+    useWatch({control, name: 'threshold'}),
+  ).paise;
   const isSelf = member?.id === ownId;
 
   // Autofill is off, because it would offer the admin's own details.
@@ -36,9 +53,18 @@ function MemberForm({role, member}: MemberFormProps): ReactElement {
         onPress: submit,
       }}
       errorMessage={errorMessage}>
-      {role === 'admin' && !member && <Banner tone="primary" message={t('form.adminPowers')} />}
+      {role === 'admin' && !member && (
+        <Banner tone="primary" message={t('form.adminPowers')} />
+      )}
       <Card>
-        <TextField control={control} name="name" kind="name" label={t('common:fields.name')} autoComplete="off" autoFocus={!member} />
+        <TextField
+          control={control}
+          name="name"
+          kind="name"
+          label={t('common:fields.name')}
+          autoComplete="off"
+          autoFocus={!member}
+        />
         <TextField
           control={control}
           name="email"
@@ -48,7 +74,13 @@ function MemberForm({role, member}: MemberFormProps): ReactElement {
           autoComplete="off"
           readOnly={isSelf}
         />
-        <TextField control={control} name="phone" kind="phone" label={t('form.phone')} autoComplete="off" />
+        <TextField
+          control={control}
+          name="phone"
+          kind="phone"
+          label={t('form.phone')}
+          autoComplete="off"
+        />
       </Card>
       {role === 'employee' && (
         <Card>
@@ -60,7 +92,9 @@ function MemberForm({role, member}: MemberFormProps): ReactElement {
             placeholder={formatAmountInput(organization.default_threshold)}
             hint={
               threshold === undefined
-                ? t('form.thresholdDefault', {amount: formatMoney(organization.default_threshold)})
+                ? t('form.thresholdDefault', {
+                    amount: formatMoney(organization.default_threshold),
+                  })
                 : t('form.thresholdOwn', {amount: formatMoney(threshold)})
             }
           />
@@ -92,6 +126,12 @@ function EditMember({memberId}: {memberId: string}): ReactElement {
   );
 }
 
-export function MemberFormScreen({route: {params}}: ScreenProps<'MemberForm'>): ReactElement {
-  return 'memberId' in params ? <EditMember memberId={params.memberId} /> : <AddMember role={params.role} />;
+export function MemberFormScreen({
+  route: {params},
+}: ScreenProps<'MemberForm'>): ReactElement {
+  return 'memberId' in params ? (
+    <EditMember memberId={params.memberId} />
+  ) : (
+    <AddMember role={params.role} />
+  );
 }

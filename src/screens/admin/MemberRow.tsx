@@ -27,7 +27,9 @@ export const MemberRow = memo(function MemberRowContent({
           ? describeEmployee(member)
           : joinDetails(isSelf && t('status.you'), member.email)
       }
-      leading={<Avatar name={name} tone={member.active ? 'primary' : 'neutral'} />}
+      leading={
+        <Avatar name={name} tone={member.active ? 'primary' : 'neutral'} />
+      }
       trailing={
         <>
           {isEmployee && <Amount value={member.balance} />}
@@ -35,7 +37,9 @@ export const MemberRow = memo(function MemberRowContent({
         </>
       }
       hasChevron={!isEmployee}
-      onPress={() => navigation.navigate('EmployeeDetail', {memberId: member.id})}
+      onPress={() =>
+        navigation.navigate('EmployeeDetail', {memberId: member.id})
+      }
     />
   );
 });

@@ -1,6 +1,11 @@
 import type {MemberResponse} from '../../api';
 import {i18n} from '../../i18n';
-import {formatDate, formatMoney, getCalendarDate, joinDetails} from '../../utils';
+import {
+  formatDate,
+  formatMoney,
+  getCalendarDate,
+  joinDetails,
+} from '../../utils';
 
 /** The stored name of an erased member is English, so it is replaced by a translation. */
 export function getMemberName({name, role, is_erased}: MemberResponse): string {
@@ -22,7 +27,10 @@ export function describeEmployee(member: MemberResponse): string {
   }
   if (member.active && member.open_cash_request) {
     const amount = formatMoney(member.open_cash_request.amount);
-    return joinDetails(i18n.t('members:status.askedFor', {amount}), pendingText);
+    return joinDetails(
+      i18n.t('members:status.askedFor', {amount}),
+      pendingText,
+    );
   }
   if (member.active && !member.has_joined) {
     const date = formatDate(getCalendarDate(member.created_at));

@@ -3,7 +3,9 @@ import type {PagedLoadState} from '../../components';
 import {useEmployeeList, usePagedLoadState} from '../../hooks';
 
 /** Lists the employees whose name contains every word of `searchText`. */
-export function useEmployeeSearch(searchText: string): PagedLoadState<MemberResponse> {
+export function useEmployeeSearch(
+  searchText: string,
+): PagedLoadState<MemberResponse> {
   const search = searchText.trim();
   const employees = useEmployeeList();
   const matches = usePagedLoadState(

@@ -3,10 +3,23 @@ import {useForm, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {object, type InferType} from 'yup';
 
-import {toApiError, useCreateMemberMutation, useUpdateMemberMutation, type MemberCreate, type MemberResponse, type Role} from '../../api';
+import {
+  toApiError,
+  useCreateMemberMutation,
+  useUpdateMemberMutation,
+  type MemberCreate,
+  type MemberResponse,
+  type Role,
+} from '../../api';
 import {useConfirm} from '../../components';
 import {useFormSubmit, useRecordId, type FormSubmit} from '../../hooks';
-import {createEmailRule, createNameRule, createOptionalPhoneRule, createOptionalThresholdRule, formatAmountInput} from '../../utils';
+import {
+  createEmailRule,
+  createNameRule,
+  createOptionalPhoneRule,
+  createOptionalThresholdRule,
+  formatAmountInput,
+} from '../../utils';
 
 const SCHEMA = object({
   name: createNameRule(),
@@ -17,7 +30,12 @@ const SCHEMA = object({
 
 type MemberValues = InferType<typeof SCHEMA>;
 
-function convertToFields({name, email, phone, threshold}: MemberValues): Omit<MemberCreate, 'id' | 'role'> {
+function convertToFields({
+  name,
+  email,
+  phone,
+  threshold,
+}: MemberValues): Omit<MemberCreate, 'id' | 'role'> {
   return {name, email, phone: phone || null, threshold: threshold || null};
 }
 
@@ -55,7 +73,10 @@ export function useMemberForm(
     return t('form.added', {name: values.name});
   }
 
-  async function saveChanges(stored: MemberResponse, values: MemberValues): Promise<string | null> {
+  async function saveChanges(
+    stored: MemberResponse,
+    values: MemberValues,
+  ): Promise<string | null> {
     const revokesAccess = stored.has_joined && values.email !== stored.email;
     const isConfirmed =
       !revokesAccess ||
@@ -68,7 +89,10 @@ export function useMemberForm(
     if (!isConfirmed) {
       return null;
     }
-    await updateMember({memberId: stored.id, memberUpdate: convertToFields(values)}).unwrap();
+    await updateMember({
+      memberId: stored.id,
+      memberUpdate: convertToFields(values),
+    }).unwrap();
     return t('form.saved');
   }
 
@@ -82,7 +106,8 @@ export function useMemberForm(
       phone: 'phone',
       threshold: 'threshold',
     },
-    save: values => (member ? saveChanges(member, values) : saveNewMember(values)),
+    save: values =>
+      member ? saveChanges(member, values) : saveNewMember(values),
   });
   return {...submission, control: form.control};
 }

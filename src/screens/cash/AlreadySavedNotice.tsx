@@ -13,7 +13,10 @@ interface AlreadySavedNoticeProps {
 }
 
 /** Replaces a form whose request failed on the phone although the server stored it. */
-export function AlreadySavedNotice({cash, allowLeaving}: AlreadySavedNoticeProps): ReactElement {
+export function AlreadySavedNotice({
+  cash,
+  allowLeaving,
+}: AlreadySavedNoticeProps): ReactElement {
   const {t} = useTranslation(['cash', 'common']);
   const navigation = useNavigation();
 
@@ -23,7 +26,10 @@ export function AlreadySavedNotice({cash, allowLeaving}: AlreadySavedNoticeProps
   }, [allowLeaving]);
 
   return (
-    <Screen footer={<Button label={t('common:actions.done')} onPress={navigation.goBack} />}>
+    <Screen
+      footer={
+        <Button label={t('common:actions.done')} onPress={navigation.goBack} />
+      }>
       <EmptyState
         icon="check-circle-outline"
         tone="success"
@@ -33,7 +39,11 @@ export function AlreadySavedNotice({cash, allowLeaving}: AlreadySavedNoticeProps
       <Button
         variant="outline"
         label={t('alreadySaved.open')}
-        onPress={() => navigation.dispatch(StackActions.popTo('CashDetail', {cashAssignmentId: cash.id}))}
+        onPress={() =>
+          navigation.dispatch(
+            StackActions.popTo('CashDetail', {cashAssignmentId: cash.id}),
+          )
+        }
       />
     </Screen>
   );

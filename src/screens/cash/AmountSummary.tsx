@@ -15,9 +15,18 @@ interface AmountSummaryProps {
 }
 
 /** The card at the top of a cash record or request. */
-export function AmountSummary({icon, tone, label, amount, children}: AmountSummaryProps): ReactElement {
+export function AmountSummary({
+  icon,
+  tone,
+  label,
+  amount,
+  children,
+}: AmountSummaryProps): ReactElement {
   const {typography} = useTheme().theme;
-  const fontSize = useFittingFontSize(formatMoney(amount), typography.variants.balance.fontSize);
+  const fontSize = useFittingFontSize(
+    formatMoney(amount),
+    typography.variants.balance.fontSize,
+  );
   return (
     <Card style={styles.card}>
       <IconAvatar icon={icon} tone={tone} size={56} />

@@ -1,7 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useCreateCashAssignmentMutation, useGetMemberQuery, type CashReturnCreate} from '../../api';
+import {
+  useCreateCashAssignmentMutation,
+  useGetMemberQuery,
+  type CashReturnCreate,
+} from '../../api';
 import {Banner, useConfirm} from '../../components';
 import {useLoadState} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
@@ -10,7 +14,9 @@ import {LARGE_AMOUNT} from './cashRules';
 import {FormPlaceholder} from './FormPlaceholder';
 import {TransferForm} from './TransferForm';
 
-export function AssignCashScreen({route}: ScreenProps<'AssignCash'>): ReactElement {
+export function AssignCashScreen({
+  route,
+}: ScreenProps<'AssignCash'>): ReactElement {
   const {memberId, cashRequestId, amount: requestedAmount} = route.params;
   const {t} = useTranslation('cash');
   const confirm = useConfirm();
@@ -21,23 +27,31 @@ export function AssignCashScreen({route}: ScreenProps<'AssignCash'>): ReactEleme
     return <FormPlaceholder query={query} />;
   }
   const {name} = member;
-  const isRequestClosed = cashRequestId !== undefined && cashRequestId !== member.open_cash_request?.id;
+  const isRequestClosed =
+    cashRequestId !== undefined &&
+    cashRequestId !== member.open_cash_request?.id;
 
   async function assignCash(body: CashReturnCreate): Promise<string | null> {
     const amount = formatMoney(body.amount);
-    const needsConfirmation = isRequestClosed || parseApiAmount(body.amount) >= LARGE_AMOUNT;
+    const needsConfirmation =
+      isRequestClosed || parseApiAmount(body.amount) >= LARGE_AMOUNT;
     const isConfirmed =
       !needsConfirmation ||
       (await confirm({
         title: t('assign.confirmTitle', {amount, name}),
-        message: t(isRequestClosed ? 'assign.requestClosed' : 'assign.largeAmount'),
+        message: t(
+          isRequestClosed ? 'assign.requestClosed' : 'assign.largeAmount',
+        ),
         confirmLabel: t('assign.submit', {amount}),
       }));
     if (!isConfirmed) {
       return null;
     }
     await createAssignment({
-      cashAssignmentCreate: {...body, cash_request_id: isRequestClosed ? undefined : cashRequestId},
+      cashAssignmentCreate: {
+        ...body,
+        cash_request_id: isRequestClosed ? undefined : cashRequestId,
+      },
     }).unwrap();
     return t('assign.saved', {amount, name});
   }
@@ -47,7 +61,12 @@ export function AssignCashScreen({route}: ScreenProps<'AssignCash'>): ReactEleme
       direction="assign"
       member={member}
       initialAmount={requestedAmount}
-      notice={isRequestClosed && !isSuccess && <Banner tone="warning" message={t('assign.requestClosed')} />}
+      notice={
+        isRequestClosed &&
+        !isSuccess && (
+          <Banner tone="warning" message={t('assign.requestClosed')} />
+        )
+      }
       onSave={assignCash}
     />
   );

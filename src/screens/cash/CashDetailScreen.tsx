@@ -2,7 +2,12 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useConfirmCashAssignmentMutation, useGetCashAssignmentQuery, useGetMemberQuery, type CashAssignmentResponse} from '../../api';
+import {
+  useConfirmCashAssignmentMutation,
+  useGetCashAssignmentQuery,
+  useGetMemberQuery,
+  type CashAssignmentResponse,
+} from '../../api';
 import {Badge, Button, QueryState, Screen, Text} from '../../components';
 import {useLoadState, useMembership, useRunAction} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
@@ -11,7 +16,11 @@ import {AmountSummary} from './AmountSummary';
 import {CashFacts} from './CashFacts';
 
 function isUnconfirmed(cash: CashAssignmentResponse): boolean {
-  return cash.kind === 'assignment' && cash.confirmed_at === null && parseApiAmount(cash.amount) > 0;
+  return (
+    cash.kind === 'assignment' &&
+    cash.confirmed_at === null &&
+    parseApiAmount(cash.amount) > 0
+  );
 }
 
 function CashSummary({cash}: {cash: CashAssignmentResponse}): ReactElement {
@@ -26,21 +35,36 @@ function CashSummary({cash}: {cash: CashAssignmentResponse}): ReactElement {
       amount={cash.amount}>
       {cash.amount !== cash.original_amount && (
         <Text variant="small" color="textSecondary" align="center">
-          {t('detail.originalAmount', {amount: formatMoney(cash.original_amount)})}
+          {t('detail.originalAmount', {
+            amount: formatMoney(cash.original_amount),
+          })}
         </Text>
       )}
-      {isCancelled && <Badge tone="neutral" icon="cancel" label={t('detail.cancelled')} />}
-      {isUnconfirmed(cash) && <Badge tone="warning" icon="clock-outline" label={t('detail.unconfirmed')} />}
-      {cash.confirmed_at !== null && <Badge tone="success" icon="check" label={t('detail.received')} />}
+      {isCancelled && (
+        <Badge tone="neutral" icon="cancel" label={t('detail.cancelled')} />
+      )}
+      {isUnconfirmed(cash) && (
+        <Badge tone="neutral" label={t('detail.unconfirmed')} />
+      )}
+      {cash.confirmed_at !== null && (
+        <Badge tone="success" icon="check" label={t('detail.received')} />
+      )}
     </AmountSummary>
   );
 }
 
-function ConfirmReceiptButton({cash}: {cash: CashAssignmentResponse}): ReactElement {
+function ConfirmReceiptButton({
+  cash,
+}: {
+  cash: CashAssignmentResponse;
+}): ReactElement {
   const {t} = useTranslation('cash');
   const runAction = useRunAction();
   const [confirmCash] = useConfirmCashAssignmentMutation();
-  const confirmation = {cashAssignmentId: cash.id, cashConfirmation: {expected_amount: cash.amount}};
+  const confirmation = {
+    cashAssignmentId: cash.id,
+    cashConfirmation: {expected_amount: cash.amount},
+  };
   return (
     <>
       <Text variant="caption" color="textSecondary" align="center">
@@ -50,19 +74,26 @@ function ConfirmReceiptButton({cash}: {cash: CashAssignmentResponse}): ReactElem
         variant="success"
         icon="check"
         label={t('detail.confirm')}
-        onPress={() => runAction(confirmCash(confirmation).unwrap(), t('detail.confirmed'))}
+        onPress={() =>
+          runAction(confirmCash(confirmation).unwrap(), t('detail.confirmed'))
+        }
       />
     </>
   );
 }
 
-export function CashDetailScreen({route, navigation}: ScreenProps<'CashDetail'>): ReactElement {
+export function CashDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'CashDetail'>): ReactElement {
   const {t} = useTranslation('cash');
   const {role, organization} = useMembership();
   const query = useLoadState(useGetCashAssignmentQuery(route.params));
   const cash = query.data;
   const isAdmin = role === 'admin';
-  const member = useGetMemberQuery(isAdmin && cash ? {memberId: cash.member_id} : skipToken).currentData;
+  const member = useGetMemberQuery(
+    isAdmin && cash ? {memberId: cash.member_id} : skipToken,
+  ).currentData;
 
   function renderAction(): ReactElement | null {
     if (!cash || organization.is_closing || member?.is_erased) {

@@ -2,12 +2,24 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {CashAssignmentDetailResponse, CashCorrectionResponse} from '../../api';
+import type {
+  CashAssignmentDetailResponse,
+  CashCorrectionResponse,
+} from '../../api';
 import {DetailRow, RowGroup, SectionHeader, Text} from '../../components';
 import {spacing} from '../../theme';
-import {formatDay, formatMoney, formatTimestamp, joinDetails} from '../../utils';
+import {
+  formatDay,
+  formatMoney,
+  formatTimestamp,
+  joinDetails,
+} from '../../utils';
 
-function CorrectionRow({correction}: {correction: CashCorrectionResponse}): ReactElement {
+function CorrectionRow({
+  correction,
+}: {
+  correction: CashCorrectionResponse;
+}): ReactElement {
   const {t} = useTranslation('cash');
   return (
     <View accessible style={styles.correction}>
@@ -19,23 +31,52 @@ function CorrectionRow({correction}: {correction: CashCorrectionResponse}): Reac
       </Text>
       {correction.reason !== '' && <Text>{correction.reason}</Text>}
       <Text variant="caption" color="textSecondary">
-        {joinDetails(correction.created_by_name, formatTimestamp(correction.created_at))}
+        {joinDetails(
+          correction.created_by_name,
+          formatTimestamp(correction.created_at),
+        )}
       </Text>
     </View>
   );
 }
 
-export function CashFacts({cash}: {cash: CashAssignmentDetailResponse}): ReactElement {
+export function CashFacts({
+  cash,
+}: {
+  cash: CashAssignmentDetailResponse;
+}): ReactElement {
   const {t} = useTranslation(['cash', 'common']);
   return (
     <>
       <RowGroup>
-        <DetailRow icon="account-outline" label={t(`detail.member.${cash.kind}`)} value={cash.member_name} />
-        <DetailRow icon="calendar-outline" label={t('common:fields.date')} value={formatDay(cash.date)} />
-        {cash.note !== '' && <DetailRow icon="text" label={t('common:fields.note')} value={cash.note} />}
-        <DetailRow icon="account-edit-outline" label={t('detail.recordedBy')} value={cash.created_by_name} />
+        <DetailRow
+          icon="account-outline"
+          label={t(`detail.member.${cash.kind}`)}
+          value={cash.member_name}
+        />
+        <DetailRow
+          icon="calendar-outline"
+          label={t('common:fields.date')}
+          value={formatDay(cash.date)}
+        />
+        {cash.note !== '' && (
+          <DetailRow
+            icon="text"
+            label={t('common:fields.note')}
+            value={cash.note}
+          />
+        )}
+        <DetailRow
+          icon="account-edit-outline"
+          label={t('detail.recordedBy')}
+          value={cash.created_by_name}
+        />
         {cash.confirmed_at !== null && (
-          <DetailRow icon="check-circle-outline" label={t('detail.receivedAt')} value={formatTimestamp(cash.confirmed_at)} />
+          <DetailRow
+            icon="check-circle-outline"
+            label={t('detail.receivedAt')}
+            value={formatTimestamp(cash.confirmed_at)}
+          />
         )}
       </RowGroup>
       {cash.corrections.length > 0 && (
@@ -53,5 +94,9 @@ export function CashFacts({cash}: {cash: CashAssignmentDetailResponse}): ReactEl
 }
 
 const styles = StyleSheet.create({
-  correction: {gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+  correction: {
+    gap: 2,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
 });

@@ -1,9 +1,19 @@
 import type {ReactElement} from 'react';
 
-import {CardSkeleton, QueryPlaceholder, RowsSkeleton, Screen, type LoadState} from '../../components';
+import {
+  CardSkeleton,
+  QueryPlaceholder,
+  RowsSkeleton,
+  Screen,
+  type LoadState,
+} from '../../components';
 
 /** Stands in for a cash form until `query` has data. */
-export function FormPlaceholder({query}: {query: LoadState<unknown>}): ReactElement {
+export function FormPlaceholder({
+  query,
+}: {
+  query: LoadState<unknown>;
+}): ReactElement {
   return (
     <Screen>
       <QueryPlaceholder

@@ -1,13 +1,27 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useCancelCashRequestMutation, type CashRequestResponse} from '../../api';
-import {Button, DetailRow, RowGroup, Screen, Text, useConfirm} from '../../components';
+import {
+  useCancelCashRequestMutation,
+  type CashRequestResponse,
+} from '../../api';
+import {
+  Button,
+  DetailRow,
+  RowGroup,
+  Screen,
+  Text,
+  useConfirm,
+} from '../../components';
 import {useRefresh, useRunAction} from '../../hooks';
 import {formatMoney, formatTimestamp} from '../../utils';
 import {AmountSummary} from './AmountSummary';
 
-export function OpenCashRequest({request}: {request: CashRequestResponse}): ReactElement {
+export function OpenCashRequest({
+  request,
+}: {
+  request: CashRequestResponse;
+}): ReactElement {
   const {t} = useTranslation(['cash', 'common']);
   const confirm = useConfirm();
   const refresh = useRefresh();
@@ -22,16 +36,42 @@ export function OpenCashRequest({request}: {request: CashRequestResponse}): Reac
       isDestructive: true,
     });
     if (isConfirmed) {
-      await runAction(cancelCashRequest({cashRequestId: request.id}).unwrap(), t('request.cancelled'));
+      await runAction(
+        cancelCashRequest({cashRequestId: request.id}).unwrap(),
+        t('request.cancelled'),
+      );
     }
   }
 
   return (
-    <Screen onRefresh={refresh} footer={<Button variant="dangerTonal" label={t('request.cancel')} onPress={cancelRequest} />}>
-      <AmountSummary icon="hand-coin-outline" tone="warning" label={t('request.waiting')} amount={request.amount} />
+    <Screen
+      onRefresh={refresh}
+      footer={
+        <Button
+          variant="dangerTonal"
+          label={t('request.cancel')}
+          onPress={cancelRequest}
+        />
+      }>
+      <AmountSummary
+        icon="hand-coin-outline"
+        tone="warning"
+        label={t('request.waiting')}
+        amount={request.amount}
+      />
       <RowGroup>
-        <DetailRow icon="clock-outline" label={t('request.askedAt')} value={formatTimestamp(request.created_at)} />
-        {request.note !== '' && <DetailRow icon="text" label={t('common:fields.note')} value={request.note} />}
+        <DetailRow
+          icon="clock-outline"
+          label={t('request.askedAt')}
+          value={formatTimestamp(request.created_at)}
+        />
+        {request.note !== '' && (
+          <DetailRow
+            icon="text"
+            label={t('common:fields.note')}
+            value={request.note}
+          />
+        )}
       </RowGroup>
       <Text variant="small" color="textSecondary" align="center">
         {t('request.oneAtATime')}

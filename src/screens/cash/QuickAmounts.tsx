@@ -2,9 +2,16 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Card, ChoiceChips, type Option} from '../../components';
-import {formatAmountInput, formatMoney, PAISE_PER_RUPEE, type Paise} from '../../utils';
+import {
+  formatAmountInput,
+  formatMoney,
+  PAISE_PER_RUPEE,
+  type Paise,
+} from '../../utils';
 
-const COMMON_AMOUNT_OPTIONS: Option<Paise>[] = [500, 1_000, 2_000, 3_000, 5_000, 10_000]
+const COMMON_AMOUNT_OPTIONS: Option<Paise>[] = [
+  500, 1_000, 2_000, 3_000, 5_000, 10_000,
+]
   .map(rupees => rupees * PAISE_PER_RUPEE)
   .map(value => ({value, label: formatMoney(value)}));
 
@@ -15,7 +22,11 @@ interface QuickAmountsProps {
   onSelect: (text: string) => void;
 }
 
-export function QuickAmounts({options = COMMON_AMOUNT_OPTIONS, value, onSelect}: QuickAmountsProps): ReactElement {
+export function QuickAmounts({
+  options = COMMON_AMOUNT_OPTIONS,
+  value,
+  onSelect,
+}: QuickAmountsProps): ReactElement {
   const {t} = useTranslation('cash');
   return (
     <Card>

@@ -3,7 +3,10 @@ import type {ReactElement} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {useCreateCashRequestMutation, useGetEmployeeDashboardQuery} from '../../api';
+import {
+  useCreateCashRequestMutation,
+  useGetEmployeeDashboardQuery,
+} from '../../api';
 import {AmountField, FormScreen, NoteField, RowGroup} from '../../components';
 import {useFormSubmit, useLoadState, useRecordId} from '../../hooks';
 import {formatMoney, parseAmountInput} from '../../utils';
@@ -16,7 +19,10 @@ function RequestForm(): ReactElement {
   const {t} = useTranslation(['cash', 'common']);
   const id = useRecordId();
   const [createRequest] = useCreateCashRequestMutation();
-  const form = useForm({resolver: yupResolver(REQUEST_SCHEMA), defaultValues: {amount: '', note: ''}});
+  const form = useForm({
+    resolver: yupResolver(REQUEST_SCHEMA),
+    defaultValues: {amount: '', note: ''},
+  });
   const {control} = form;
   const {submit, errorMessage} = useFormSubmit({
     form,
@@ -31,17 +37,34 @@ function RequestForm(): ReactElement {
   return (
     <FormScreen
       submit={{
-        label: amount ? t('request.submit', {amount: formatMoney(amount)}) : t('request.action'),
+        label: amount
+          ? t('request.submit', {amount: formatMoney(amount)})
+          : t('request.action'),
         onPress: submit,
       }}
       errorMessage={errorMessage}>
-      <AmountField control={control} name="amount" label={t('common:fields.amount')} hint={t('request.hint')} autoFocus />
+      <AmountField
+        control={control}
+        name="amount"
+        label={t('common:fields.amount')}
+        hint={t('request.hint')}
+        autoFocus
+      />
       <QuickAmounts
         value={amount}
-        onSelect={text => form.setValue('amount', text, {shouldDirty: true, shouldValidate: true})}
+        onSelect={text =>
+          form.setValue('amount', text, {
+            shouldDirty: true,
+            shouldValidate: true,
+          })
+        }
       />
       <RowGroup>
-        <NoteField control={control} name="note" label={t('common:fields.optionalNote')} />
+        <NoteField
+          control={control}
+          name="note"
+          label={t('common:fields.optionalNote')}
+        />
       </RowGroup>
     </FormScreen>
   );

@@ -1,16 +1,24 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useCreateCashReturnMutation, useGetMemberQuery, type CashReturnCreate} from '../../api';
+import {
+  useCreateCashReturnMutation,
+  useGetMemberQuery,
+  type CashReturnCreate,
+} from '../../api';
 import {useLoadState} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney, parseApiAmount} from '../../utils';
 import {FormPlaceholder} from './FormPlaceholder';
 import {TransferForm} from './TransferForm';
 
-export function ReturnCashScreen({route}: ScreenProps<'ReturnCash'>): ReactElement {
+export function ReturnCashScreen({
+  route,
+}: ScreenProps<'ReturnCash'>): ReactElement {
   const {t} = useTranslation('cash');
-  const query = useLoadState(useGetMemberQuery({memberId: route.params.memberId}));
+  const query = useLoadState(
+    useGetMemberQuery({memberId: route.params.memberId}),
+  );
   const [createReturn] = useCreateCashReturnMutation();
   const member = query.data;
   if (!member) {
@@ -29,7 +37,16 @@ export function ReturnCashScreen({route}: ScreenProps<'ReturnCash'>): ReactEleme
     <TransferForm
       direction="return"
       member={member}
-      quickAmounts={balance > 0 ? [{value: balance, label: t('return.all', {amount: formatMoney(balance)})}] : []}
+      quickAmounts={
+        balance > 0
+          ? [
+              {
+                value: balance,
+                label: t('return.all', {amount: formatMoney(balance)}),
+              },
+            ]
+          : []
+      }
       onSave={returnCash}
     />
   );

@@ -3,10 +3,30 @@ import type {ReactElement, ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {useGetCashAssignmentQuery, type CashReturnCreate, type MemberResponse} from '../../api';
-import {AmountField, Avatar, DateField, FormScreen, ListRow, NoteField, RowGroup, type Option} from '../../components';
+import {
+  useGetCashAssignmentQuery,
+  type CashReturnCreate,
+  type MemberResponse,
+} from '../../api';
+import {
+  AmountField,
+  Avatar,
+  DateField,
+  FormScreen,
+  ListRow,
+  NoteField,
+  RowGroup,
+  type Option,
+} from '../../components';
 import {useFormSubmit, useRecordId} from '../../hooks';
-import {formatAmountInput, formatMoney, getToday, parseAmountInput, parseApiAmount, type Paise} from '../../utils';
+import {
+  formatAmountInput,
+  formatMoney,
+  getToday,
+  parseAmountInput,
+  parseApiAmount,
+  type Paise,
+} from '../../utils';
 import {AlreadySavedNotice} from './AlreadySavedNotice';
 import {TRANSFER_SCHEMA} from './cashRules';
 import {QuickAmounts} from './QuickAmounts';
@@ -22,7 +42,14 @@ interface TransferFormProps {
 }
 
 /** The form for cash that is given to `member`, or taken back. */
-export function TransferForm({direction, member, initialAmount, quickAmounts, notice, onSave}: TransferFormProps): ReactElement {
+export function TransferForm({
+  direction,
+  member,
+  initialAmount,
+  quickAmounts,
+  notice,
+  onSave,
+}: TransferFormProps): ReactElement {
   const {t} = useTranslation(['cash', 'common']);
   const id = useRecordId();
   const form = useForm({
@@ -36,11 +63,19 @@ export function TransferForm({direction, member, initialAmount, quickAmounts, no
   const {control} = form;
   const {submit, errorCode, errorMessage, allowLeaving} = useFormSubmit({
     form,
-    errorFields: {amount: 'amount', insufficient_balance: 'amount', date: 'date', note: 'note'},
+    errorFields: {
+      amount: 'amount',
+      insufficient_balance: 'amount',
+      date: 'date',
+      note: 'note',
+    },
     save: values => onSave({id, member_id: member.id, ...values}),
   });
   // Only the response may have been lost, so every failure is followed by a lookup of `id`.
-  const savedCash = useGetCashAssignmentQuery({cashAssignmentId: id}, {skip: errorCode === undefined}).currentData;
+  const savedCash = useGetCashAssignmentQuery(
+    {cashAssignmentId: id},
+    {skip: errorCode === undefined},
+  ).currentData;
   const amount = parseAmountInput(useWatch({control, name: 'amount'})).paise;
 
   if (savedCash) {
@@ -48,7 +83,8 @@ export function TransferForm({direction, member, initialAmount, quickAmounts, no
   }
 
   const balance = parseApiAmount(member.balance);
-  const resultingBalance = balance + (amount ?? 0) * (direction === 'assign' ? 1 : -1);
+  const resultingBalance =
+    balance + (amount ?? 0) * (direction === 'assign' ? 1 : -1);
   const hint =
     direction === 'return' && resultingBalance < 0
       ? t('return.overBalance', {amount: formatMoney(Math.max(balance, 0))})
@@ -57,7 +93,9 @@ export function TransferForm({direction, member, initialAmount, quickAmounts, no
   return (
     <FormScreen
       submit={{
-        label: amount ? t(`${direction}.submit`, {amount: formatMoney(amount)}) : t(`${direction}.action`),
+        label: amount
+          ? t(`${direction}.submit`, {amount: formatMoney(amount)})
+          : t(`${direction}.action`),
         onPress: submit,
       }}
       errorMessage={errorMessage}>
@@ -82,12 +120,25 @@ export function TransferForm({direction, member, initialAmount, quickAmounts, no
         <QuickAmounts
           options={quickAmounts}
           value={amount}
-          onSelect={text => form.setValue('amount', text, {shouldDirty: true, shouldValidate: true})}
+          onSelect={text =>
+            form.setValue('amount', text, {
+              shouldDirty: true,
+              shouldValidate: true,
+            })
+          }
         />
       )}
       <RowGroup>
-        <DateField control={control} name="date" label={t('common:fields.date')} />
-        <NoteField control={control} name="note" label={t('common:fields.optionalNote')} />
+        <DateField
+          control={control}
+          name="date"
+          label={t('common:fields.date')}
+        />
+        <NoteField
+          control={control}
+          name="note"
+          label={t('common:fields.optionalNote')}
+        />
       </RowGroup>
     </FormScreen>
   );

@@ -2,7 +2,15 @@ import {object, type InferType} from 'yup';
 
 import type {CashAssignmentDetailResponse} from '../../api';
 import {i18n} from '../../i18n';
-import {createAmountRule, createDateRule, createTextRule, PAISE_PER_RUPEE, parseAmountInput, parseApiAmount, type Paise} from '../../utils';
+import {
+  createAmountRule,
+  createDateRule,
+  createTextRule,
+  PAISE_PER_RUPEE,
+  parseAmountInput,
+  parseApiAmount,
+  type Paise,
+} from '../../utils';
 
 const MIN_CASH_AMOUNT: Paise = PAISE_PER_RUPEE;
 
@@ -33,8 +41,13 @@ export const CORRECTION_SCHEMA = object({
 export type CorrectionValues = InferType<typeof CORRECTION_SCHEMA>;
 
 /** The member's balance once the total of `cash` has been corrected to `amount`. */
-export function getCorrectedBalance(cash: CashAssignmentDetailResponse, amount: Paise): Paise {
+export function getCorrectedBalance(
+  cash: CashAssignmentDetailResponse,
+  amount: Paise,
+): Paise {
   const difference = amount - parseApiAmount(cash.amount);
   const balance = parseApiAmount(cash.member_balance);
-  return cash.kind === 'assignment' ? balance + difference : balance - difference;
+  return cash.kind === 'assignment'
+    ? balance + difference
+    : balance - difference;
 }

@@ -3,11 +3,24 @@ import {useState} from 'react';
 import {useForm, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {useCorrectCashAssignmentMutation, type CashAssignmentDetailResponse} from '../../api';
+import {
+  useCorrectCashAssignmentMutation,
+  type CashAssignmentDetailResponse,
+} from '../../api';
 import {useConfirm} from '../../components';
 import {useFormSubmit, useRecordId, type FormSubmit} from '../../hooks';
-import {formatAmountInput, formatMoney, parseApiAmount, type Paise} from '../../utils';
-import {CORRECTION_SCHEMA, getCorrectedBalance, LARGE_AMOUNT, type CorrectionValues} from './cashRules';
+import {
+  formatAmountInput,
+  formatMoney,
+  parseApiAmount,
+  type Paise,
+} from '../../utils';
+import {
+  CORRECTION_SCHEMA,
+  getCorrectedBalance,
+  LARGE_AMOUNT,
+  type CorrectionValues,
+} from './cashRules';
 
 interface CorrectionForm extends FormSubmit {
   control: Control<CorrectionValues>;
@@ -17,7 +30,9 @@ interface CorrectionForm extends FormSubmit {
   isAlreadySaved: boolean;
 }
 
-export function useCorrectionForm(cash: CashAssignmentDetailResponse): CorrectionForm {
+export function useCorrectionForm(
+  cash: CashAssignmentDetailResponse,
+): CorrectionForm {
   const {t} = useTranslation('cash');
   const confirm = useConfirm();
   const id = useRecordId();
@@ -32,13 +47,20 @@ export function useCorrectionForm(cash: CashAssignmentDetailResponse): Correctio
     const balance = getCorrectedBalance(cash, amount);
     const change = balance - parseApiAmount(cash.member_balance);
     if (balance < 0 && change < 0) {
-      return t('correct.negativeBalance', {name: cash.member_name, amount: formatMoney(-balance)});
+      return t('correct.negativeBalance', {
+        name: cash.member_name,
+        amount: formatMoney(-balance),
+      });
     }
     const isIncrease = amount > parseApiAmount(cash.amount);
-    return isIncrease && amount >= LARGE_AMOUNT ? t('assign.largeAmount') : undefined;
+    return isIncrease && amount >= LARGE_AMOUNT
+      ? t('assign.largeAmount')
+      : undefined;
   }
 
-  async function saveCorrection(values: CorrectionValues): Promise<string | null> {
+  async function saveCorrection(
+    values: CorrectionValues,
+  ): Promise<string | null> {
     const amount = parseApiAmount(values.amount);
     const warning = getWarning(amount);
     const isConfirmed =
@@ -52,7 +74,8 @@ export function useCorrectionForm(cash: CashAssignmentDetailResponse): Correctio
       return null;
     }
     // A total that changed under the form is replaced only after a refusal has pointed it out.
-    const expectedAmount = submission.errorCode === 'amount_conflict' ? cash.amount : initialAmount;
+    const expectedAmount =
+      submission.errorCode === 'amount_conflict' ? cash.amount : initialAmount;
     await correctCash({
       cashAssignmentId: cash.id,
       cashCorrectionCreate: {id, expected_amount: expectedAmount, ...values},

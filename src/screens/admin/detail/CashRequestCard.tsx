@@ -2,7 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useDeclineCashRequestMutation, type CashRequestResponse, type MemberResponse} from '../../../api';
+import {
+  useDeclineCashRequestMutation,
+  type CashRequestResponse,
+  type MemberResponse,
+} from '../../../api';
 import {Button, useConfirm} from '../../../components';
 import {useRunAction} from '../../../hooks';
 import {formatMoney, formatTimestamp, joinDetails} from '../../../utils';
@@ -14,7 +18,10 @@ interface CashRequestCardProps {
   request: CashRequestResponse;
 }
 
-export function CashRequestCard({member, request}: CashRequestCardProps): ReactElement {
+export function CashRequestCard({
+  member,
+  request,
+}: CashRequestCardProps): ReactElement {
   const {t} = useTranslation('members');
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -31,12 +38,19 @@ export function CashRequestCard({member, request}: CashRequestCardProps): ReactE
       isDestructive: true,
     });
     if (isConfirmed) {
-      await runAction(declineCashRequest({cashRequestId: request.id}).unwrap(), t('request.declined'));
+      await runAction(
+        declineCashRequest({cashRequestId: request.id}).unwrap(),
+        t('request.declined'),
+      );
     }
   }
 
   function openAssignCash(): void {
-    navigation.navigate('AssignCash', {memberId: member.id, cashRequestId: request.id, amount: request.amount});
+    navigation.navigate('AssignCash', {
+      memberId: member.id,
+      cashRequestId: request.id,
+      amount: request.amount,
+    });
   }
 
   return (
@@ -45,8 +59,18 @@ export function CashRequestCard({member, request}: CashRequestCardProps): ReactE
       tone="warning"
       title={t('status.askedFor', {amount})}
       message={joinDetails(request.note, formatTimestamp(request.created_at))}>
-      {member.active && <Button variant="tonal" label={t('request.give')} onPress={requirePlan(openAssignCash)} />}
-      <Button variant="dangerTonal" label={t('request.decline')} onPress={declineRequest} />
+      {member.active && (
+        <Button
+          variant="tonal"
+          label={t('request.give')}
+          onPress={requirePlan(openAssignCash)}
+        />
+      )}
+      <Button
+        variant="dangerTonal"
+        label={t('request.decline')}
+        onPress={declineRequest}
+      />
     </NoticeCard>
   );
 }

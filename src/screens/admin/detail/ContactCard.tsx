@@ -17,7 +17,10 @@ interface ContactCardProps {
 }
 
 /** Who the member is, with Edit and Deactivate. */
-export function ContactCard({member, isReadOnly}: ContactCardProps): ReactElement {
+export function ContactCard({
+  member,
+  isReadOnly,
+}: ContactCardProps): ReactElement {
   const {t} = useTranslation(['members', 'common']);
   const navigation = useNavigation();
   const membership = useMembership();
@@ -29,21 +32,35 @@ export function ContactCard({member, isReadOnly}: ContactCardProps): ReactElemen
         <ListRow
           title={member.name}
           subtitle={joinDetails(member.email, member.phone)}
-          leading={<Avatar name={member.name} tone={member.active ? 'primary' : 'neutral'} />}
-          trailing={member.role === 'admin' && !member.active && <MemberBadge member={member} />}
+          leading={
+            <Avatar
+              name={member.name}
+              tone={member.active ? 'primary' : 'neutral'}
+            />
+          }
+          trailing={
+            member.role === 'admin' &&
+            !member.active && <MemberBadge member={member} />
+          }
         />
         {!isReadOnly && (
           <View style={styles.actions}>
             <TextLink
               icon="pencil-outline"
               label={t('common:actions.edit')}
-              onPress={() => navigation.navigate('MemberForm', {memberId: member.id})}
+              onPress={() =>
+                navigation.navigate('MemberForm', {memberId: member.id})
+              }
               style={styles.action}
             />
             <TextLink
-              icon={member.active ? 'account-off-outline' : 'account-check-outline'}
+              icon={
+                member.active ? 'account-off-outline' : 'account-check-outline'
+              }
               color={member.active ? 'danger' : 'link'}
-              label={t(member.active ? 'access.deactivate' : 'access.reactivate')}
+              label={t(
+                member.active ? 'access.deactivate' : 'access.reactivate',
+              )}
               disabled={isLastAdmin}
               onPress={toggleAccess}
               style={styles.action}
@@ -51,12 +68,18 @@ export function ContactCard({member, isReadOnly}: ContactCardProps): ReactElemen
           </View>
         )}
       </RowGroup>
-      {isLastAdmin && !isReadOnly && <Banner tone="primary" message={t('access.lastAdmin')} />}
+      {isLastAdmin && !isReadOnly && (
+        <Banner tone="primary" message={t('access.lastAdmin')} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.lg},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.lg,
+  },
   action: {minWidth: '50%', flexGrow: 1},
 });

@@ -17,13 +17,19 @@ interface EmployeeBalanceCardProps {
   isReadOnly: boolean;
 }
 
-export function EmployeeBalanceCard({member, isReadOnly}: EmployeeBalanceCardProps): ReactElement {
+export function EmployeeBalanceCard({
+  member,
+  isReadOnly,
+}: EmployeeBalanceCardProps): ReactElement {
   const {t} = useTranslation(['members', 'cash']);
   const navigation = useNavigation();
   const requirePlan = usePlanGuard();
   const {typography} = useTheme().theme;
   const balance = parseApiAmount(member.balance);
-  const fontSize = useFittingFontSize(formatMoney(balance), typography.variants.balance.fontSize);
+  const fontSize = useFittingFontSize(
+    formatMoney(balance),
+    typography.variants.balance.fontSize,
+  );
   const canAssign = !isReadOnly && member.active;
   const canTakeBack = !isReadOnly && balance > 0;
   const memberId = member.id;
@@ -40,22 +46,36 @@ export function EmployeeBalanceCard({member, isReadOnly}: EmployeeBalanceCardPro
         </View>
         {balance < 0 && (
           <Text color="danger">
-            {t('detail.owed', {name: getMemberName(member), amount: formatMoney(-balance)})}
+            {t('detail.owed', {
+              name: getMemberName(member),
+              amount: formatMoney(-balance),
+            })}
           </Text>
         )}
         {balance >= 0 && member.active && (
           <Text variant="caption" color="textSecondary">
-            {t('detail.alertAt', {amount: formatMoney(member.effective_threshold)})}
+            {t('detail.alertAt', {
+              amount: formatMoney(member.effective_threshold),
+            })}
           </Text>
         )}
       </View>
       {(canAssign || canTakeBack) && (
         <ButtonRow>
           {canAssign && (
-            <Button label={t('cash:assign.action')} onPress={requirePlan(() => navigation.navigate('AssignCash', {memberId}))} />
+            <Button
+              label={t('cash:assign.action')}
+              onPress={requirePlan(() =>
+                navigation.navigate('AssignCash', {memberId}),
+              )}
+            />
           )}
           {canTakeBack && (
-            <Button variant="outline" label={t('cash:return.action')} onPress={() => navigation.navigate('ReturnCash', {memberId})} />
+            <Button
+              variant="outline"
+              label={t('cash:return.action')}
+              onPress={() => navigation.navigate('ReturnCash', {memberId})}
+            />
           )}
         </ButtonRow>
       )}

@@ -7,23 +7,37 @@ import {useMembership, useRunAction} from '../../../hooks';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {NoticeCard} from './NoticeCard';
 
-export function InviteCard({member: {id, name, email}}: {member: MemberResponse}): ReactElement {
+export function InviteCard({
+  member: {id, name, email},
+}: {
+  member: MemberResponse;
+}): ReactElement {
   const {t} = useTranslation('members');
   const {sharing} = usePlatform();
   const business = useMembership().organization.name;
   const runAction = useRunAction();
   const [resendInvite] = useResendInviteMutation();
   return (
-    <NoticeCard icon="email-outline" tone="neutral" title={t('status.notJoined')} message={t('invite.message', {email})}>
+    <NoticeCard
+      icon="email-outline"
+      tone="neutral"
+      title={t('status.notJoined')}
+      message={t('invite.message', {email})}>
       <Button
         variant="tonal"
         label={t('invite.resend')}
-        onPress={() => runAction(resendInvite({memberId: id}).unwrap(), t('invite.resent'))}
+        onPress={() =>
+          runAction(resendInvite({memberId: id}).unwrap(), t('invite.resent'))
+        }
       />
       <Button
         variant="tonal"
         label={t('invite.share')}
-        onPress={() => runAction(sharing.shareText(t('invite.shareText', {name, business, email})))}
+        onPress={() =>
+          runAction(
+            sharing.shareText(t('invite.shareText', {name, business, email})),
+          )
+        }
       />
     </NoticeCard>
   );

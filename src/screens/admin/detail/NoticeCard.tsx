@@ -1,7 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {ButtonRow, Card, IconAvatar, Text, type IconName} from '../../../components';
+import {
+  ButtonRow,
+  Card,
+  IconAvatar,
+  Text,
+  type IconName,
+} from '../../../components';
 import {spacing, type Tone} from '../../../theme';
 
 interface NoticeCardProps {
@@ -13,7 +19,13 @@ interface NoticeCardProps {
   children?: ReactNode;
 }
 
-export function NoticeCard({icon, tone, title, message, children}: NoticeCardProps): ReactElement {
+export function NoticeCard({
+  icon,
+  tone,
+  title,
+  message,
+  children,
+}: NoticeCardProps): ReactElement {
   return (
     <Card>
       <View accessible style={styles.row}>

@@ -6,7 +6,9 @@ import {useMembership, useRunAction} from '../../../hooks';
 import {formatMoney, parseApiAmount} from '../../../utils';
 
 /** Returns the function that deactivates an active member or reactivates an inactive one, after asking. */
-export function useToggleAccess(member: MemberDetailResponse): () => Promise<void> {
+export function useToggleAccess(
+  member: MemberDetailResponse,
+): () => Promise<void> {
   const {t} = useTranslation('members');
   const confirm = useConfirm();
   const runAction = useRunAction();
@@ -32,14 +34,22 @@ export function useToggleAccess(member: MemberDetailResponse): () => Promise<voi
   function getReactivationQuestion(): ConfirmOptions {
     return {
       title: t('access.reactivateTitle', {name}),
-      message: t(member.deletion_due_at ? 'access.cancelsDeletion' : 'access.reactivateMessage'),
+      message: t(
+        member.deletion_due_at
+          ? 'access.cancelsDeletion'
+          : 'access.reactivateMessage',
+      ),
       confirmLabel: t('access.reactivate'),
     };
   }
 
   return async () => {
     const active = !member.active;
-    if (await confirm(active ? getReactivationQuestion() : getDeactivationQuestion())) {
+    if (
+      await confirm(
+        active ? getReactivationQuestion() : getDeactivationQuestion(),
+      )
+    ) {
       await runAction(
         updateMember({memberId: member.id, memberUpdate: {active}}).unwrap(),
         t(active ? 'access.reactivated' : 'access.deactivated', {name}),

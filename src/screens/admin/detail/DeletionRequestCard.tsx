@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '../../../components';
+import {useFileActions, useRunAction} from '../../../hooks';
+import {
+  formatFullDate,
+  getCalendarDate,
+  getToday,
+  MIN_DATE,
+} from '../../../utils';
+import {NoticeCard} from './NoticeCard';
+
+interface DeletionRequestCardProps {
+  memberId: string;
+  dueAt: string;
+  hasBills: boolean;
+}
+
+export function DeletionRequestCard({
+  memberId,
+  dueAt,
+  hasBills,
+}: DeletionRequestCardProps): ReactElement {
+  const {t} = useTranslation('members');
+  const runAction = useRunAction();
+  const {shareBills} = useFileActions();
+  return (
+    <NoticeCard
+      icon="delete-clock-outline"
+      tone="danger"
+      title={t('deletion.title')}
+      message={t('deletion.message', {
+        date: formatFullDate(getCalendarDate(dueAt)),
+      })}>
+      {hasBills && (
+        <Button
+          variant="tonal"
+          icon="download"
+          label={t('deletion.downloadBills')}
+          onPress={() =>
+            runAction(
+              shareBills({from: MIN_DATE, to: getToday(), member: memberId}),
+            )
+          }
+        />
+      )}
+    </NoticeCard>
+  );
+}
