@@ -4,6 +4,7 @@ import {AppState} from 'react-native';
 import {usePlatform} from '../platform/PlatformContext';
 import {alertTapped} from '../store/alertsSlice';
 import {appForegrounded, connectivityChanged} from '../store/connectivitySlice';
+import {revokePendingSessions} from '../store/revocationThunks';
 import {restoreStoredState} from '../store/sessionThunks';
 import {useAppDispatch} from './useStore';
 
@@ -37,6 +38,7 @@ export function useAppLifecycle(): boolean {
 
   useEffect(() => {
     dispatch(restoreStoredState()).then(() => setIsRestored(true));
+    dispatch(revokePendingSessions());
   }, [dispatch]);
 
   return isRestored;

@@ -11,6 +11,7 @@ import {restoreDrafts} from './draftThunks';
 import {isHomeDataFulfilled, storeHomeSnapshot} from './homeSnapshot';
 import {preferencesChanged} from './preferencesSlice';
 import {refreshServerData} from './queryThunks';
+import {revokePendingSessions} from './revocationThunks';
 import type {AppDispatch, Dependencies, RootState} from './rootReducer';
 import {selectLanguage} from './selectors';
 import {sessionStarted} from './sessionSlice';
@@ -68,6 +69,7 @@ export function createListeners({
       connectivity.resumeCount !== previous.connectivity.resumeCount,
     effect: (_action, {dispatch}) => {
       dispatch(refreshServerData());
+      dispatch(revokePendingSessions());
       return dispatch(syncDrafts());
     },
   });

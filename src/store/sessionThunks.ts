@@ -2,6 +2,7 @@ import {api} from '../api';
 import {reportIfRejected} from '../services/errorReporting';
 import {deleteHomeSnapshot} from '../services/homeSnapshotStorage';
 import {loadPreferences} from '../services/preferencesStorage';
+import {addRevocation} from '../services/revocationStorage';
 import {
   deleteSession,
   loadSession,
@@ -11,6 +12,7 @@ import {restoreDrafts} from './draftThunks';
 import {restoreHomeSnapshot} from './homeSnapshot';
 import {preferencesChanged} from './preferencesSlice';
 import {waitForRunningQueries} from './queryThunks';
+import {revokeSession} from './revocationThunks';
 import type {AppThunk} from './rootReducer';
 import {
   findMembership,
@@ -71,13 +73,21 @@ export function clearSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Signs out at once, also offline; an unrevoked session then expires on the server. */
+/** Signs out at once. Offline, the session is revoked when the connection returns. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {apiClient}) => {
-    await Promise.allSettled([
-      apiClient.request({method: 'POST', url: '/auth/logout'}),
+  return async (dispatch, _getState, {platform, apiClient}) => {
+    const {token, serverUrl} = apiClient.getConnection();
+    if (token === null) {
+      return;
+    }
+    await Promise.all([
+      reportIfRejected(
+        platform.crashReporter,
+        addRevocation(platform.secureStorage, {token, serverUrl}),
+      ),
       dispatch(clearSession()),
     ]);
+    await dispatch(revokeSession({token, serverUrl}));
   };
 }
 

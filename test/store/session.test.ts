@@ -1,4 +1,5 @@
 import {api} from '../../src/api';
+import {loadSession} from '../../src/services/sessionStorage';
 import {appForegrounded} from '../../src/store/connectivitySlice';
 import {selectBalanceAfterSync} from '../../src/store/draftSelectors';
 import {saveDraft} from '../../src/store/draftThunks';
@@ -163,7 +164,7 @@ describe('sign-out', () => {
       expect.stringMatching(/^draft\//),
       'preferences',
     ]);
-    expect(platform.secureStorage.items.size).toBe(0);
+    expect(await loadSession(platform.secureStorage)).toBeNull();
     expect(store.getState().api.queries).toEqual({});
     expect(platform.photoLoader.clearCache).toHaveBeenCalled();
     expect(platform.files.clearExports).toHaveBeenCalled();
