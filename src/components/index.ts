@@ -34,7 +34,7 @@ export {Input} from './fields/Input';
 export {NoteField} from './fields/NoteField';
 export {DateField, SelectField} from './fields/PickerFields';
 export {TextField} from './fields/TextField';
-export {useDiscardGuard} from './fields/useDiscardGuard';
+export {useConfirmDiscard, useDiscardGuard} from './fields/useDiscardGuard';
 
 export {FormScreen} from './layout/FormScreen';
 export {PagedList, type PagedLoadState} from './layout/PagedList';

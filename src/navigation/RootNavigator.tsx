@@ -9,7 +9,7 @@ import {AccountPlaceholder} from './AccountPlaceholder';
 import {StackScreenHeader} from './headers';
 import {navigationRef} from './navigationRef';
 import {getSignedInScreens, signedOutScreens, Stack} from './stackScreens';
-import {useSelectTappedBusiness} from './useTappedAlert';
+import {TappedBusinessSelector} from './TappedBusinessSelector';
 
 export function RootNavigator(): ReactElement {
   const {t} = useTranslation('navigation');
@@ -20,7 +20,6 @@ export function RootNavigator(): ReactElement {
     skip: !isSignedIn,
     selectFromResult: result => ({error: result.error}),
   });
-  useSelectTappedBusiness();
 
   if (isSignedIn && !account) {
     return <AccountPlaceholder error={error} />;
@@ -36,6 +35,9 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
       <Stack.Navigator
+        layout={({children}) => (
+          <TappedBusinessSelector>{children}</TappedBusinessSelector>
+        )}
         screenOptions={({route}) => ({
           title:
             route.name === 'Tabs' ? t('tabs.Home') : t(`titles.${route.name}`),

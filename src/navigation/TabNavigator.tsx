@@ -19,7 +19,7 @@ import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {useTheme} from '../theme';
 import {TabScreenHeader} from './headers';
 import type {ScreenProps, TabParamList} from './types';
-import {useOpenTappedAlert} from './useTappedAlert';
+import {useOpenTappedAlert} from './useOpenTappedAlert';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

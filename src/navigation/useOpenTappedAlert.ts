@@ -7,23 +7,6 @@ import {
   useOpenNotification,
 } from '../hooks';
 import {alertHandled} from '../store/alertsSlice';
-import {findMembership, organizationSelected} from '../store/sessionSlice';
-
-/** Switches to a tapped alert's business, or drops an alert that the account cannot open. */
-export function useSelectTappedBusiness(): void {
-  const dispatch = useAppDispatch();
-  const alert = useAppSelector(state => state.alerts.tappedAlert);
-  const account = useAppSelector(state => state.session.account);
-
-  useEffect(() => {
-    if (!alert || !account) {
-      return;
-    }
-    const {organizationId} = alert;
-    const canOpen = findMembership(account, organizationId)?.active;
-    dispatch(canOpen ? organizationSelected(organizationId) : alertHandled());
-  }, [dispatch, alert, account]);
-}
 
 /** Opens a tapped alert's record once its business is on screen. */
 export function useOpenTappedAlert(): void {
