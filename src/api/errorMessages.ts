@@ -51,3 +51,14 @@ export function applyFieldErrors<Values extends FieldValues>(
   );
   return messages.length > 0;
 }
+
+/** Shows a failure beside its fields, or else as the form's `errors.root`. */
+export function showFormError<Values extends FieldValues>(
+  error: unknown,
+  setError: UseFormSetError<Values>,
+  formFields: Record<string, Path<Values>>,
+): void {
+  if (!applyFieldErrors(error, setError, formFields)) {
+    setError('root', {message: getErrorMessage(error)});
+  }
+}

@@ -25,6 +25,10 @@ export function useDrafts(): Draft[] {
   return useAppSelector(selectUnlistedDrafts);
 }
 
+export function useUnsentDraftCount(): number {
+  return useDrafts().filter(({status}) => status !== 'synced').length;
+}
+
 /** Stored drafts that this version of the app cannot read. They are kept. */
 export function useUnreadableDraftCount(): number {
   return useAppSelector(state => state.drafts.unreadableCount);

@@ -1,6 +1,20 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+
+import {useSession} from '../../hooks';
+import {DeletionForm} from './DeletionForm';
+import {useOpenDeletionRequest} from './deletionRequest';
+import {DeletionStatus} from './DeletionStatus';
 
 export function DataDeletionScreen(): ReactElement {
-  return <View />;
+  const {membership} = useSession();
+  const request = useOpenDeletionRequest();
+  if (request) {
+    return <DeletionStatus request={request} />;
+  }
+  if (!membership) {
+    return <DeletionForm scope="account" />;
+  }
+  return (
+    <DeletionForm scope={membership.is_last_admin ? 'business' : 'member'} />
+  );
 }
