@@ -1,6 +1,5 @@
 """Reads assignments and returns, each with its corrections folded into one total."""
 
-import datetime as dt
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
@@ -14,18 +13,12 @@ from rokad.cash.schemas import (
     CashAssignmentResponse,
     CashCorrectionResponse,
 )
-from rokad.core.context import Actor, TenantContext
+from rokad.core.context import TenantContext
+from rokad.core.list_query import ListQuery
 from rokad.core.pagination import Keyset, PageRequest
-from rokad.core.queries import AnySelect, fetch_row, fetch_rows
+from rokad.core.queries import AnySelect, fetch_row, fetch_rows, get_visibility_params
 from rokad.core.schemas import Page
 from rokad.members.models import Member
-
-NEWEST_DATE_FIRST = Keyset(
-    col(CashAssignment.date),
-    col(CashAssignment.created_at),
-    col(CashAssignment.id),
-    descending=True,
-)
 
 Correction = aliased(CashAssignment, name="correction")
 CORRECTS_ORIGINAL = col(Correction.original_id) == CashAssignment.id
@@ -66,33 +59,31 @@ SELECT_CORRECTIONS: AnySelect = (
     .order_by(col(CashAssignment.revision))
 )
 
-
-def build_cash_query(
-    actor: Actor,
-    member_id: UUID | None,
-    from_date: dt.date | None = None,
-    to_date: dt.date | None = None,
-) -> AnySelect:
-    # The policies imply these first conditions, but the planner needs them to choose an index.
-    conditions = [col(CashAssignment.org_id) == actor.org_id]
-    if not actor.is_admin:
-        conditions.append(col(CashAssignment.member_id) == actor.member_id)
-    if member_id:
-        conditions.append(col(CashAssignment.member_id) == member_id)
-    if from_date:
-        conditions.append(col(CashAssignment.date) >= from_date)
-    if to_date:
-        conditions.append(col(CashAssignment.date) <= to_date)
-    return SELECT_ORIGINALS.where(*conditions)
+CASH_LIST = ListQuery(
+    SELECT_ORIGINALS,
+    Keyset(
+        col(CashAssignment.date),
+        col(CashAssignment.created_at),
+        col(CashAssignment.id),
+        descending=True,
+    ),
+    {
+        "org_id": col(CashAssignment.org_id) == bindparam("org_id"),
+        "own_member_id": col(CashAssignment.member_id) == bindparam("own_member_id"),
+        "member_id": col(CashAssignment.member_id) == bindparam("member_id"),
+        "from_date": col(CashAssignment.date) >= bindparam("from_date"),
+        "to_date": col(CashAssignment.date) <= bindparam("to_date"),
+    },
+)
 
 
 async def list_cash(
     context: TenantContext, member_id: UUID | None, page: PageRequest
 ) -> Page[CashAssignmentResponse]:
-    statement = NEWEST_DATE_FIRST.paginate(build_cash_query(context.actor, member_id), page)
-    rows, next_cursor = NEWEST_DATE_FIRST.split_page(await fetch_rows(context, statement), page)
-    items = [CashAssignmentResponse(**row._asdict()) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
+    visibility = get_visibility_params(context.actor)
+    return await CASH_LIST.fetch_page(
+        context, CashAssignmentResponse, page, **visibility, member_id=member_id
+    )
 
 
 async def get_cash_detail(context: TenantContext, cash_id: UUID) -> CashAssignmentDetailResponse:

@@ -11,7 +11,7 @@ from typing import Annotated, Any, TypeVar
 from fastapi import Depends, Query
 from pydantic import AfterValidator, AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, literal, tuple_
+from sqlalchemy import Select, SQLColumnExpression, bindparam, literal_column, tuple_
 
 from rokad.core.errors import InvalidFieldError
 from rokad.core.fields import reject_nul
@@ -61,6 +61,9 @@ class Keyset:
     def __init__(self, *columns: SQLColumnExpression[Any], descending: bool = False) -> None:
         self._key = tuple_(*columns)
         self._columns = list(self._key.clauses)
+        self._parameters = [
+            bindparam(f"cursor_{column.key}", type_=column.type) for column in self._columns
+        ]
         self._descending = descending
         python_types = (column.type.python_type for column in self._columns)
         value_types = tuple(CURSOR_VALUE_TYPES.get(type_, type_) for type_ in python_types)
@@ -68,11 +71,17 @@ class Keyset:
         self._adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(cursor_type)
 
     def paginate(self, statement: SelectT, page: PageRequest) -> SelectT:
+        statement = self.add_page_clauses(statement, page.limit, has_cursor=page.cursor is not None)
+        return statement.params(self.read_cursor(page))
+
+    def add_page_clauses(self, statement: SelectT, limit: int, *, has_cursor: bool) -> SelectT:
         """Orders and limits `statement`. It selects one extra row, which `split_page` drops."""
-        if page.cursor is not None:
-            statement = statement.where(self._build_condition(page.cursor))
+        if has_cursor:
+            key, boundary = self._key, tuple_(*self._parameters)
+            statement = statement.where(key < boundary if self._descending else key > boundary)
         order = (column.desc() if self._descending else column for column in self._columns)
-        return statement.order_by(*order).limit(page.limit + 1)
+        # With a bound limit, PostgreSQL would plan the prepared statement anew for each request.
+        return statement.order_by(*order).limit(literal_column(str(limit + 1)))
 
     def split_page(
         self, rows: Sequence[RowT], page: PageRequest
@@ -83,13 +92,14 @@ class Keyset:
         values = [getattr(rows[page.limit - 1], str(column.key)) for column in self._columns]
         return rows[: page.limit], base64.urlsafe_b64encode(to_json(values)).decode()
 
-    def _build_condition(self, cursor: str) -> ColumnElement[bool]:
+    def read_cursor(self, page: PageRequest) -> dict[str, Any]:
+        """Returns the values of the parameters that `add_page_clauses` introduces."""
+        if page.cursor is None:
+            return {}
         try:
-            values = self._adapter.validate_json(base64.urlsafe_b64decode(cursor))
+            values = self._adapter.validate_json(base64.urlsafe_b64decode(page.cursor))
         except ValueError as error:
             raise InvalidFieldError(
                 "cursor", "invalid_cursor", "Cursor must be a `next_cursor` of this list"
             ) from error
-        pairs = zip(values, self._columns, strict=True)
-        boundary = tuple_(*(literal(value, column.type) for value, column in pairs))
-        return self._key < boundary if self._descending else self._key > boundary
+        return dict(zip((parameter.key for parameter in self._parameters), values, strict=True))

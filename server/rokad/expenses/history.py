@@ -8,20 +8,21 @@ from sqlmodel import col
 
 from rokad.core.context import TenantContext
 from rokad.core.enums import ExpenseAction
+from rokad.core.list_query import ListQuery
 from rokad.core.pagination import Keyset, PageRequest
-from rokad.core.queries import AnyRow, execute_statement, fetch_row, fetch_rows
+from rokad.core.queries import AnyRow, execute_statement, fetch_row
 from rokad.core.schemas import Page
 from rokad.expenses.models import ExpenseEvent
 from rokad.expenses.records import fetch_expense
 from rokad.expenses.schemas import ExpenseChange, ExpenseEventResponse
 
 EDIT_ACTIONS = (ExpenseAction.EDITED, ExpenseAction.RESUBMITTED)
-NEWEST_VERSION_FIRST = Keyset(col(ExpenseEvent.version), descending=True)
 
 INSERT_EVENT = insert(ExpenseEvent)
 SELECT_EVENTS = select(
     *(getattr(ExpenseEvent, name) for name in ExpenseEventResponse.model_fields)
 ).where(col(ExpenseEvent.expense_id) == bindparam("expense_id"))
+HISTORY = ListQuery(SELECT_EVENTS, Keyset(col(ExpenseEvent.version), descending=True))
 
 
 async def record_event(
@@ -68,8 +69,4 @@ async def list_history(
     context: TenantContext, expense_id: UUID, page: PageRequest
 ) -> Page[ExpenseEventResponse]:
     expense = await fetch_expense(context, expense_id)
-    statement = NEWEST_VERSION_FIRST.paginate(SELECT_EVENTS, page)
-    rows = await fetch_rows(context, statement, expense_id=expense.id)
-    rows, next_cursor = NEWEST_VERSION_FIRST.split_page(rows, page)
-    items = [ExpenseEventResponse(**row._asdict()) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
+    return await HISTORY.fetch_page(context, ExpenseEventResponse, page, expense_id=expense.id)

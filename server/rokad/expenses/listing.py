@@ -4,14 +4,15 @@ import datetime as dt
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlmodel import col
 
-from rokad.core.context import Actor, TenantContext
+from rokad.core.context import TenantContext
 from rokad.core.dates import reject_reversed_range
 from rokad.core.enums import Category, ExpenseStatus
+from rokad.core.list_query import ListQuery
 from rokad.core.pagination import Keyset, PageRequest
-from rokad.core.queries import AnySelect, fetch_row, fetch_rows
+from rokad.core.queries import fetch_row, get_visibility_params
 from rokad.core.schemas import Page
 from rokad.expenses.duplicates import IS_POSSIBLE_DUPLICATE, list_duplicates
 from rokad.expenses.errors import ExpenseNotFoundError
@@ -23,13 +24,6 @@ from rokad.members.models import Member
 from rokad.photos.attachments import list_attached_photos
 from rokad.photos.models import ReceiptPhoto
 from rokad.sites.models import Site
-
-KEYSETS = {
-    ExpenseSort.NEWEST_DATE: Keyset(
-        col(Expense.date), col(Expense.created_at), col(Expense.id), descending=True
-    ),
-    ExpenseSort.OLDEST_SUBMISSION: Keyset(col(Expense.submitted_at), col(Expense.id)),
-}
 
 IS_OWNER = col(Member.id) == Expense.member_id
 MEMBER_NAME = select(col(Member.name)).where(IS_OWNER).scalar_subquery().label("member_name")
@@ -65,49 +59,47 @@ SELECT_DETAIL = select(
 ).where(HAS_EXPENSE_ID, IS_OWNER)
 
 
+FILTERS = {
+    "org_id": col(Expense.org_id) == bindparam("org_id"),
+    "own_member_id": col(Expense.member_id) == bindparam("own_member_id"),
+    "member_id": col(Expense.member_id) == bindparam("member_id"),
+    "statuses": col(Expense.status).in_(bindparam("statuses")),
+    "site_id": col(Expense.site_id) == bindparam("site_id"),
+    "category": col(Expense.category) == bindparam("category"),
+    "from_date": col(Expense.date) >= bindparam("from_date"),
+    "to_date": col(Expense.date) <= bindparam("to_date"),
+}
+EXPENSE_LIST = ListQuery(
+    SELECT_ITEMS,
+    Keyset(col(Expense.date), col(Expense.created_at), col(Expense.id), descending=True),
+    FILTERS,
+)
+# An erased member's expenses are read-only, so they would never leave the queue.
+REVIEW_QUEUE = ListQuery(
+    SELECT_ITEMS.where(~IS_MEMBER_ERASED),
+    Keyset(col(Expense.submitted_at), col(Expense.id)),
+    FILTERS,
+)
+
+
 @dataclass(frozen=True)
 class ExpenseFilter:
-    statuses: list[ExpenseStatus] | None = None
-    member_id: UUID | None = None
-    site_id: UUID | None = None
-    category: Category | None = None
-    from_date: dt.date | None = None
-    to_date: dt.date | None = None
-
-
-def build_expense_query(actor: Actor, filters: ExpenseFilter) -> AnySelect:
-    reject_reversed_range(filters.from_date, filters.to_date)
-    # The policies imply these first conditions, but the planner needs them to choose an index.
-    conditions = [col(Expense.org_id) == actor.org_id]
-    if not actor.is_admin:
-        conditions.append(col(Expense.member_id) == actor.member_id)
-    if filters.member_id:
-        conditions.append(col(Expense.member_id) == filters.member_id)
-    if filters.statuses:
-        conditions.append(col(Expense.status).in_(set(filters.statuses)))
-    if filters.site_id:
-        conditions.append(col(Expense.site_id) == filters.site_id)
-    if filters.category:
-        conditions.append(col(Expense.category) == filters.category)
-    if filters.from_date:
-        conditions.append(col(Expense.date) >= filters.from_date)
-    if filters.to_date:
-        conditions.append(col(Expense.date) <= filters.to_date)
-    return SELECT_ITEMS.where(*conditions)
+    statuses: list[ExpenseStatus] | None
+    member_id: UUID | None
+    site_id: UUID | None
+    category: Category | None
+    from_date: dt.date | None
+    to_date: dt.date | None
 
 
 async def list_expenses(
     context: TenantContext, filters: ExpenseFilter, sort: ExpenseSort, page: PageRequest
 ) -> Page[ExpenseListItem]:
-    statement = build_expense_query(context.actor, filters)
-    if sort is ExpenseSort.OLDEST_SUBMISSION:
-        # This is the review queue. An erased member's expenses are read-only and would never leave.
-        statement = statement.where(~IS_MEMBER_ERASED)
-    keyset = KEYSETS[sort]
-    rows = await fetch_rows(context, keyset.paginate(statement, page))
-    rows, next_cursor = keyset.split_page(rows, page)
-    items = [ExpenseListItem(**row._asdict()) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
+    reject_reversed_range(filters.from_date, filters.to_date)
+    query = REVIEW_QUEUE if sort is ExpenseSort.OLDEST_SUBMISSION else EXPENSE_LIST
+    return await query.fetch_page(
+        context, ExpenseListItem, page, **get_visibility_params(context.actor), **vars(filters)
+    )
 
 
 async def get_expense_detail(context: TenantContext, expense_id: UUID) -> ExpenseDetailResponse:

@@ -6,8 +6,9 @@ from sqlmodel import col
 from rokad.core.context import TenantContext
 from rokad.core.errors import IdConflictError, InvalidFieldError, NotFoundError
 from rokad.core.idempotency import insert_if_absent
+from rokad.core.list_query import ListQuery
 from rokad.core.pagination import Keyset, PageRequest
-from rokad.core.queries import execute_statement, fetch_row, fetch_rows
+from rokad.core.queries import execute_statement, fetch_row
 from rokad.core.schemas import Page
 from rokad.organizations.models import Organization
 from rokad.sites.errors import SiteLimitError, SiteNameTakenError
@@ -18,19 +19,16 @@ MAX_SITES = 1000
 
 IS_ARCHIVED = col(Site.active).is_(False).label("is_archived")
 LOWERCASE_NAME = func.lower(Site.name, type_=Text).label("lowercase_name")
-ACTIVE_FIRST_BY_NAME = Keyset(IS_ARCHIVED, LOWERCASE_NAME, col(Site.id))
 
 SELECT_SITES = select(col(Site.id), col(Site.name), col(Site.active), IS_ARCHIVED, LOWERCASE_NAME)
+SITE_LIST = ListQuery(SELECT_SITES, Keyset(IS_ARCHIVED, LOWERCASE_NAME, col(Site.id)))
 SELECT_SITE_NAME = select(col(Site.name)).where(col(Site.id) == bindparam("site_id"))
 # Serializes a business's site writes, which makes the limit and the name check exact.
 LOCK_ORGANIZATION = select(col(Organization.id)).with_for_update(key_share=True)
 
 
 async def list_sites(context: TenantContext, page: PageRequest) -> Page[SiteResponse]:
-    statement = SELECT_SITES.where(col(Site.org_id) == context.actor.org_id)
-    rows = await fetch_rows(context, ACTIVE_FIRST_BY_NAME.paginate(statement, page))
-    rows, next_cursor = ACTIVE_FIRST_BY_NAME.split_page(rows, page)
-    return Page(items=[SiteResponse(**row._asdict()) for row in rows], next_cursor=next_cursor)
+    return await SITE_LIST.fetch_page(context, SiteResponse, page)
 
 
 async def create_site(context: TenantContext, body: SiteCreate) -> SiteResponse:
