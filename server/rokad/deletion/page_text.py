@@ -34,7 +34,7 @@ TEXT = {
         "account_warning": "You are not part of any business. Your account is deleted within"
         " 30 days.",
         "request_deletion": "Request data deletion",
-        "close_business": "Close business and delete its data",
+        "close_business": "Close and delete business",
         "requested_title": "Request received",
         "requested_body": "The data will be deleted by {date}.",
         "contact": "Questions? Write to",

@@ -45,10 +45,18 @@ def inbox(smtp_port):
 
 
 @pytest.fixture
-def run_worker(database_url, tmp_path, redis_port, smtp_port):
+def worker_log(tmp_path):
+    return tmp_path / "worker.log"
+
+
+@pytest.fixture
+def run_worker(database_url, tmp_path, worker_log, redis_port, smtp_port):
     environment = build_production_environment(database_url, tmp_path, redis_port, smtp_port)
     command = [sys.executable, "-m", "arq", "rokad.worker.WorkerSettings"]
-    return lambda: run_process(command, env=os.environ | environment, cwd=tmp_path)
+    with worker_log.open("w") as log_file:
+        yield lambda: run_process(
+            command, env=os.environ | environment, cwd=tmp_path, stderr=log_file
+        )
 
 
 @pytest.fixture
@@ -91,12 +99,14 @@ def test_invite_made_without_redis_is_sent_once_redis_is_back(
     assert message["Subject"] == "Anil Sharma added you to Sharma Electricals on Rokad"
 
 
-def test_worker_survives_a_redis_restart(invite_member, inbox, redis_port, run_worker):
+def test_worker_survives_a_redis_outage(invite_member, inbox, redis_port, run_worker, worker_log):
     first_member = invite_member()
     with run_worker() as worker:
         with run_redis(redis_port):
             wait_until(lambda: inbox.find_message(first_member.email))
+        log_offset = len(worker_log.read_text())
 
+        wait_until(lambda: "attempt 2 failed" in worker_log.read_text()[log_offset:])
         with run_redis(redis_port):
             second_member = invite_member()
             wait_until(lambda: inbox.find_message(second_member.email))
