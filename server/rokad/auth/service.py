@@ -96,7 +96,7 @@ async def get_account(runtime: Runtime, identity: Identity) -> AccountResponse:
                 id=member.id,
                 name=member.name,
                 role=member.role,
-                active=member.active,
+                active=_has_access(member, organization),
                 email_alerts=member.email_alerts,
                 is_last_admin=is_last_admin,
                 organization=build_organization_response(organization, now),
@@ -105,3 +105,10 @@ async def get_account(runtime: Runtime, identity: Identity) -> AccountResponse:
             for member, organization, is_last_admin in memberships
         ],
     )
+
+
+def _has_access(member: Member, organization: Organization) -> bool:
+    """A closing business admits only the admin who is closing it."""
+    if organization.closing_member_id is not None:
+        return member.id == organization.closing_member_id
+    return member.active

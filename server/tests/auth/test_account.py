@@ -1,3 +1,6 @@
+from uuid import uuid4
+
+
 def test_invite_sent_after_sign_in_is_linked(factory, organization):
     account = factory.create_account()
     member = factory.create_invited_member(organization, email=account.email)
@@ -42,3 +45,11 @@ def test_language_is_saved(employee):
     employee.patch("/me", json={"language": "hi"})
 
     assert employee.get("/me").json()["language"] == "hi"
+
+
+def test_closing_business_is_active_only_for_its_last_admin(organization, admin, employee):
+    admin.post("/deletion-requests", json={"id": str(uuid4()), "business_name": organization.name})
+
+    memberships = [member.get("/me").json()["memberships"][0] for member in (admin, employee)]
+
+    assert [membership["active"] for membership in memberships] == [True, False]
