@@ -25,6 +25,10 @@ def create_dev_router(mailer: InMemoryMailer, push_gateway: RecordingPushGateway
             raise NotFoundError("No code has been sent to the address.")
         return {"code": code}
 
+    @router.get("/email-subjects")
+    async def list_email_subjects(email: Email) -> dict[str, list[str]]:
+        return {"items": [sent.subject for sent in mailer.sent if sent.recipient == email]}
+
     @router.get("/pushes")
     async def list_pushes(member_id: UUID | None = None) -> dict[str, list[PushMessage]]:
         return {

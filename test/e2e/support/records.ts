@@ -15,6 +15,7 @@ import {
   loadMember,
   signIn,
   signInMember,
+  type Account,
   type Member,
 } from './accounts';
 
@@ -120,5 +121,13 @@ export async function reviewExpense(
 export async function endTrial(admin: Member) {
   await admin.api.put(`/dev/organizations/${admin.organizationId}/trial-end`, {
     trial_ends_at: '2020-01-01T00:00:00Z',
+  });
+}
+
+/** The last admin's request closes the business, and needs `businessName`. */
+export async function requestDeletion(account: Account, businessName?: string) {
+  await account.api.post('/deletion-requests', {
+    id: randomUUID(),
+    business_name: businessName,
   });
 }
