@@ -16,7 +16,7 @@ async function openNotifications(
   const name = t('common:header.notifications');
   await openApp(member, options);
   await page.getByRole('button', {name}).click();
-  await expect(page.getByRole('heading', {name})).toBeVisible();
+  await expect(page.getByRole('heading', {name, exact: true})).toBeVisible();
 }
 
 scene('notifications/admin', context =>

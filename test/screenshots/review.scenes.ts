@@ -52,7 +52,7 @@ async function openHistory(context: SceneContext, admin?: Member) {
 
 async function openViewer(context: SceneContext) {
   await openPendingExpense(context);
-  await context.page.locator('[role=button]:has(img):visible').last().click();
+  await context.page.locator('[role=button]:has(img):visible').first().click();
   await expect(
     getButton(context, context.t('common:actions.close')),
   ).toBeVisible();
@@ -206,7 +206,7 @@ scene('review/reject-validation', async context => {
 scene('review/duplicate-notice', async context => {
   await openDuplicate(context);
   await expect(
-    getButton(context, context.t('review:decision.approve')),
+    getButton(context, context.t('review:decision.reject')),
   ).toBeEnabled();
 });
 

@@ -5,7 +5,6 @@ import {
   ActivityIndicator,
   Image,
   ScrollView,
-  StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
@@ -29,14 +28,16 @@ export function usePagerHeight(): number {
 
 interface PhotoPageProps {
   photoId: string;
-  label: string;
+  index: number;
+  count: number;
   size: Size<number>;
   onOpen: () => void;
 }
 
 function PhotoPage({
   photoId,
-  label,
+  index,
+  count,
   size,
   onOpen,
 }: PhotoPageProps): ReactElement {
@@ -67,15 +68,14 @@ function PhotoPage({
     );
   }
   return (
-    <Touchable aria-label={label} onPress={onOpen} style={styles.page}>
-      <Image
-        source={{uri}}
-        blurRadius={24}
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
-      />
+    <Touchable
+      aria-label={t('photos.open', {position: index + 1, total: count})}
+      onPress={onOpen}
+      style={styles.page}>
       <SnapbackZoom minScale={1}>
         <Image source={{uri}} resizeMode="contain" style={size} />
       </SnapbackZoom>
+      <PhotoCounter index={index} count={count} />
     </Touchable>
   );
 }
@@ -90,12 +90,11 @@ export function BillPhotoPager({
   photos,
   height,
 }: BillPhotoPagerProps): ReactElement | null {
-  const {t} = useTranslation('review');
   const styles = useStyles();
   const navigation = useNavigation();
   const defaultHeight = usePagerHeight();
   const [width, setWidth] = useState(0);
-  const [scrollIndex, setScrollIndex] = useState(0);
+
   const size = {width, height: height ?? defaultHeight};
 
   function openViewer(initialIndex: number): void {
@@ -115,30 +114,18 @@ export function BillPhotoPager({
       <ScrollView
         horizontal
         pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={50}
-        onScroll={({nativeEvent: {contentOffset}}) =>
-          setScrollIndex(
-            contentOffset.x > 0 ? Math.round(contentOffset.x / width) : 0,
-          )
-        }>
+        showsHorizontalScrollIndicator={false}>
         {photos.map((photo, index) => (
           <PhotoPage
             key={photo.id}
             photoId={photo.id}
-            label={t('photos.open', {
-              position: index + 1,
-              total: photos.length,
-            })}
+            index={index}
+            count={photos.length}
             size={size}
             onOpen={() => openViewer(index)}
           />
         ))}
       </ScrollView>
-      <PhotoCounter
-        index={Math.min(scrollIndex, photos.length - 1)}
-        count={photos.length}
-      />
     </View>
   );
 }
@@ -150,7 +137,7 @@ const useStyles = makeStyles(({colors}) => ({
     backgroundColor: colors.neutralTint,
   },
   page: {overflow: 'hidden', backgroundColor: colors.photoBackground},
-  backdrop: {opacity: 0.55},
+
   placeholder: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,6 +8,5 @@ export const notifications = {
     employee: 'You are told here when you get cash or an expense is reviewed.',
   },
   emptyAction: 'Go to Home',
-  deniedTitle: 'Phone notifications are off',
-  deniedMessage: 'Alerts still appear here.',
+  denied: 'Phone notifications are off',
 };

@@ -59,6 +59,7 @@ export const review = {
   decision: {
     position: '{{position}} of {{total}}',
     approve: 'Approve',
+    approveAmount: 'Approve {{amount}}',
     approveAndNext: 'Approve and next',
     reject: 'Reject',
     reopen: 'Reopen',

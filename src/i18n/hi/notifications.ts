@@ -10,6 +10,5 @@ export const notifications: typeof english = {
     employee: 'कैश मिलने या खर्च की जाँच होने की सूचना यहाँ मिलेगी।',
   },
   emptyAction: 'होम पर जाएँ',
-  deniedTitle: 'फ़ोन की सूचनाएँ बंद हैं',
-  deniedMessage: 'सूचनाएँ यहाँ फिर भी दिखेंगी।',
+  denied: 'फ़ोन की सूचनाएँ बंद हैं',
 };

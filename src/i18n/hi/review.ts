@@ -60,6 +60,7 @@ export const review: typeof english = {
   decision: {
     position: '{{total}} में से {{position}}',
     approve: 'मंज़ूर करें',
+    approveAmount: '{{amount}} मंज़ूर करें',
     approveAndNext: 'मंज़ूर करके अगला देखें',
     reject: 'नामंज़ूर करें',
     reopen: 'फिर से खोलें',

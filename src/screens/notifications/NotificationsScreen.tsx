@@ -47,7 +47,9 @@ export function NotificationsScreen({
   const {role} = useMembership();
   const query = usePagedLoadState(useNotificationsInfiniteQuery());
   const unreadCount = useAppSelector(selectUnreadCount);
-  const hasUnread = unreadCount > 0 || query.data?.some(({read}) => !read);
+  const hasUnread =
+    query.data !== undefined &&
+    (unreadCount > 0 || query.data.some(({read}) => !read));
 
   useLayoutEffect(() => {
     navigation.setOptions({

@@ -23,8 +23,7 @@ export function PermissionHint(): ReactElement | null {
     <Banner
       tone="primary"
       icon="bell-off-outline"
-      title={t('deniedTitle')}
-      message={t('deniedMessage')}
+      message={t('denied')}
       action={{
         label: t('common:actions.openSettings'),
         onPress: () => permissions.openSystemSettings(),

@@ -2,12 +2,13 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {getErrorMessage, useApproveExpensesMutation} from '../../api';
+import {useApproveExpensesMutation} from '../../api';
 import {Banner, Button, Text, TextLink} from '../../components';
 import {useIsOnline} from '../../hooks';
 import {spacing} from '../../theme';
 import {formatMoney, parseApiAmount} from '../../utils';
 import type {ApprovalResult} from './BulkResultsSheet';
+import {getFailureMessage} from './getFailureMessage';
 import {PlanGate} from './PlanGate';
 import {MAX_SELECTION_SIZE, type Selection} from './useSelection';
 
@@ -46,7 +47,7 @@ export function BulkApprovalBar({
         })),
       );
     } catch (error) {
-      setErrorMessage(getErrorMessage(error));
+      setErrorMessage(getFailureMessage(error));
     }
   }
 

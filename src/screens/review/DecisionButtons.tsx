@@ -9,6 +9,7 @@ import {spacing} from '../../theme';
 const ACTIVATION_DELAY_MS = 400;
 
 interface DecisionButtonsProps {
+  approveLabel: string;
   disabled: boolean;
   onReject: () => void;
   onApprove: () => Promise<void>;
@@ -17,6 +18,7 @@ interface DecisionButtonsProps {
 }
 
 export function DecisionButtons({
+  approveLabel,
   disabled,
   onReject,
   onApprove,
@@ -44,7 +46,7 @@ export function DecisionButtons({
         <Button
           variant="success"
           icon="check"
-          label={t('decision.approve')}
+          label={approveLabel}
           disabled={isDisabled}
           onPress={onApprove}
         />

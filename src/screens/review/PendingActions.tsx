@@ -2,7 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button, useDiscardGuard, useToast} from '../../components';
+import {
+  Button,
+  useDiscardGuard,
+  useIsLargeText,
+  useToast,
+} from '../../components';
 import {useIsOnline} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney} from '../../utils';
@@ -30,6 +35,9 @@ export function PendingActions({
   const allowLeaving = useDiscardGuard(rejectForm.formState.isDirty);
   const [isRejecting, setIsRejecting] = useState(false);
   const amount = formatMoney(review.expense.amount);
+  // Large text or a notice above the photo can push the amount out of view.
+  const shouldRepeatAmount =
+    useIsLargeText() || review.expense.duplicates.length > 0;
 
   function returnToQueue(): void {
     allowLeaving();
@@ -66,6 +74,11 @@ export function PendingActions({
   return (
     <PlanGate>
       <DecisionButtons
+        approveLabel={
+          shouldRepeatAmount
+            ? t('decision.approveAmount', {amount})
+            : t('decision.approve')
+        }
         disabled={!isOnline || review.isSaving}
         onReject={() => setIsRejecting(true)}
         onApprove={() => approve(returnToQueue)}

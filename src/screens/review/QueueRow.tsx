@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 
 import type {ExpenseListItem} from '../../api';
 import {Amount, Badge, Icon, ListRow} from '../../components';
@@ -7,6 +8,8 @@ import {ServerPhoto} from '../../components/expense';
 import {formatMoney, formatRelativeDate, joinDetails} from '../../utils';
 
 const THUMBNAIL_SIZE = 56;
+const NARROW_THUMBNAIL_SIZE = 40;
+const NARROW_WINDOW_WIDTH = 360;
 
 interface QueueRowProps {
   expense: ExpenseListItem;
@@ -24,6 +27,7 @@ export function QueueRow({
   onLongPress,
 }: QueueRowProps): ReactElement {
   const {t} = useTranslation(['review', 'common']);
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const {member_name, amount, is_possible_duplicate: isFlagged} = expense;
   const subtitle = joinDetails(
     t(`common:category.${expense.category}`),
@@ -51,7 +55,12 @@ export function QueueRow({
               color={isSelected ? 'link' : 'textSecondary'}
             />
           )}
-          <ServerPhoto photoId={expense.cover_photo_id} size={THUMBNAIL_SIZE} />
+          {!(isSelecting && isNarrow) && (
+            <ServerPhoto
+              photoId={expense.cover_photo_id}
+              size={isNarrow ? NARROW_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
+            />
+          )}
         </>
       }
       title={member_name}

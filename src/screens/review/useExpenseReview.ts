@@ -1,13 +1,13 @@
 import {useState} from 'react';
 
 import {
-  getErrorMessage,
   useApproveExpenseMutation,
   useRejectExpenseMutation,
   useReopenExpenseMutation,
   type ExpenseDetailResponse,
   type ExpenseWriteResponse,
 } from '../../api';
+import {getFailureMessage} from './getFailureMessage';
 
 export interface ExpenseReview {
   /** The newest known version. */
@@ -55,7 +55,7 @@ export function useExpenseReview(
       setVersion(saved.version);
       return true;
     } catch (error) {
-      setFailure({error, version});
+      setFailure({error, version: expense.version});
       return false;
     } finally {
       setIsSaving(false);
@@ -70,7 +70,9 @@ export function useExpenseReview(
     baseline,
     hasUnseenChange: expense.version > version,
     isSaving,
-    errorMessage: isFailureCurrent ? getErrorMessage(failure.error) : undefined,
+    errorMessage: isFailureCurrent
+      ? getFailureMessage(failure.error)
+      : undefined,
     acknowledgeChange: () => setVersion(expense.version),
     approve: () =>
       save(approveExpense({expenseId, expenseVersion: {version}}).unwrap()),

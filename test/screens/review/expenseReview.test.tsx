@@ -308,6 +308,14 @@ describe('duplicates', () => {
     expect(getCurrentRoute()?.params).toEqual({expenseId: other.id});
   });
 
+  test('Approve repeats the amount below a duplicate notice', async () => {
+    await renderReview([{...expense, duplicates}]);
+
+    expect(
+      await screen.findByRole('button', {name: 'Approve ₹500'}),
+    ).toBeOnTheScreen();
+  });
+
   test('further matches appear on request', async () => {
     await renderReview([{...expense, duplicates}]);
 
