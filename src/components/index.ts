@@ -59,7 +59,7 @@ export {ChoiceChips} from './pickers/ChoiceChips';
 export {DateSheet} from './pickers/DateSheet';
 export {FilterBar, FilterPill} from './pickers/FilterPill';
 export {MonthCalendar} from './pickers/MonthCalendar';
-export {MonthSheet} from './pickers/MonthPicker';
+export {MonthPicker} from './pickers/MonthPicker';
 export {OptionRow, OptionSheet, type Option} from './pickers/OptionSheet';
 
 export {DetailRow, SettingsRow, SwitchRow} from './rows/DetailRow';

@@ -36,6 +36,10 @@ export function convertToPaise(amount: Paise | string): Paise {
   return typeof amount === 'string' ? parseApiAmount(amount) : amount;
 }
 
+export function sumAmounts(amounts: (Paise | string)[]): Paise {
+  return amounts.map(convertToPaise).reduce((sum, paise) => sum + paise, 0);
+}
+
 function splitDigits(paise: Paise): {rupees: string; fraction: string} {
   const digits = String(Math.abs(paise)).padStart(3, '0');
   return {rupees: digits.slice(0, -2), fraction: digits.slice(-2)};

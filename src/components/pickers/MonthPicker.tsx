@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {makeStyles, radius, sizes} from '../../theme';
@@ -14,7 +13,6 @@ import {
 } from '../../utils';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
-import {Sheet, type SheetControlProps} from '../overlays/Sheet';
 import {PeriodStepper} from './PeriodStepper';
 
 interface MonthPickerProps {
@@ -68,29 +66,6 @@ export function MonthPicker({
         })}
       </View>
     </View>
-  );
-}
-
-export function MonthSheet({
-  isVisible,
-  onClose,
-  onSelect,
-  ...pickerProps
-}: MonthPickerProps & SheetControlProps): ReactElement {
-  const {t} = useTranslation();
-  return (
-    <Sheet
-      isVisible={isVisible}
-      onClose={onClose}
-      title={t('dates.chooseMonth')}>
-      <MonthPicker
-        {...pickerProps}
-        onSelect={month => {
-          onClose();
-          onSelect(month);
-        }}
-      />
-    </Sheet>
   );
 }
 

@@ -1,6 +1,76 @@
-import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useGetCalendarQuery} from '../../api';
+import {
+  IconAvatar,
+  ListRow,
+  PagedList,
+  RowGroup,
+  RowsSkeleton,
+  SectionHeader,
+  StaleDataBanner,
+} from '../../components';
+import {TimelineRow} from '../../components/timeline';
+import {DraftRow} from '../../components/timeline/DraftRow';
+import {useLoadState, useMembership} from '../../hooks';
+import {formatDate, formatDay, getMonthRange, getToday} from '../../utils';
+import {MonthCard} from './MonthCard';
+import {useDayRecords} from './useDayRecords';
 
 export function CalendarScreen(): ReactElement {
-  return <View />;
+  const {t} = useTranslation(['calendar', 'common']);
+  const {navigate} = useNavigation();
+  const {role} = useMembership();
+  const [date, setDate] = useState(getToday);
+  const totals = useLoadState(useGetCalendarQuery(getMonthRange(date)));
+  const records = useDayRecords(date);
+  // The list explains its own failure, and its Retry reloads the totals too.
+  const isListFailing = records.isOffline || records.errorMessage !== undefined;
+
+  const addAction = {
+    label: t('common:actions.add'),
+    icon: 'plus' as const,
+    accessibilityLabel: t('addExpense', {date: formatDate(date)}),
+    onPress: () => navigate('ExpenseForm', {mode: 'create', date}),
+  };
+
+  return (
+    <PagedList
+      query={records}
+      getKey={record => record.id}
+      renderItem={record =>
+        'type' in record ? (
+          <TimelineRow entry={record} showMemberName={role === 'admin'} />
+        ) : (
+          <DraftRow draft={record} />
+        )
+      }
+      skeleton={<RowsSkeleton rowCount={2} />}
+      header={
+        <>
+          {!isListFailing && <StaleDataBanner query={totals} />}
+          <MonthCard
+            date={date}
+            onDateChange={setDate}
+            totals={totals.data?.items}
+          />
+          <SectionHeader
+            title={formatDay(date)}
+            action={role === 'employee' ? addAction : undefined}
+          />
+        </>
+      }
+      empty={
+        <RowGroup>
+          <ListRow
+            leading={<IconAvatar icon="calendar-blank-outline" />}
+            title={t('empty.title')}
+            subtitle={t(`empty.${role}`)}
+          />
+        </RowGroup>
+      }
+    />
+  );
 }

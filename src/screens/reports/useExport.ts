@@ -1,12 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getErrorMessage, toApiError} from '../../api';
-import {useFileActions, useIsOnline} from '../../hooks';
-import type {ExportFilters} from '../../store/fileThunks';
+import {getErrorMessage, toApiError, type ApiError} from '../../api';
+import {useFileActions, useIsOnline, type ExportFilters} from '../../hooks';
 
 /** A retry cannot succeed after these errors, so their own message names the limit. */
 const LIMIT_ERROR_CODES = ['export_too_large', 'bills_too_large'];
+
+type Failure = 'offline' | ApiError;
 
 interface Export {
   /** Never rejects. A `Button` shows progress while the promise is pending. */
@@ -21,28 +22,30 @@ export function useExport(): Export {
   const {t} = useTranslation('reports');
   const isOnline = useIsOnline();
   const {shareWorkbook, shareBills} = useFileActions();
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [failure, setFailure] = useState<Failure>();
 
   async function runExport(shareFile: () => Promise<void>): Promise<void> {
     if (!isOnline) {
-      setErrorMessage(t('export.offline'));
+      setFailure('offline');
       return;
     }
-    setErrorMessage(undefined);
-    try {
-      await shareFile();
-    } catch (error) {
-      const isPastLimit = LIMIT_ERROR_CODES.includes(toApiError(error).code);
-      setErrorMessage(
-        isPastLimit ? getErrorMessage(error) : t('export.failed'),
-      );
+    setFailure(undefined);
+    await shareFile().catch(error => setFailure(toApiError(error)));
+  }
+
+  function describeFailure(cause: Failure): string | undefined {
+    if (cause === 'offline') {
+      return isOnline ? undefined : t('export.offline');
     }
+    return LIMIT_ERROR_CODES.includes(cause.code)
+      ? getErrorMessage(cause)
+      : t('export.failed');
   }
 
   return {
     exportWorkbook: filters => runExport(() => shareWorkbook(filters)),
     exportBills: filters => runExport(() => shareBills(filters)),
-    errorMessage,
-    clearError: () => setErrorMessage(undefined),
+    errorMessage: failure && describeFailure(failure),
+    clearError: () => setFailure(undefined),
   };
 }
