@@ -8,16 +8,8 @@ import {
   submitExpense,
   tapPush,
   test,
+  waitUntilLive,
 } from './support';
-
-/** Resolves once the app has read the notifications that predate its live connection. */
-async function waitUntilLive(page: Page) {
-  await page.waitForFunction(() =>
-    performance
-      .getEntriesByType('resource')
-      .some(({name}) => name.includes('/api/notifications')),
-  );
-}
 
 async function addExpense(page: Page, amount: string, bill: Buffer) {
   await page.getByRole('button', {name: 'Add expense'}).first().click();

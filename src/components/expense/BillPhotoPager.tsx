@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {
   ActivityIndicator,
   Image,
+  Pressable,
   ScrollView,
   useWindowDimensions,
   View,
@@ -16,7 +17,7 @@ import {makeStyles, radius, spacing, useTheme} from '../../theme';
 import {Icon} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {TextLink} from '../basics/TextLink';
-import {Touchable} from '../basics/Touchable';
+
 import {PhotoCounter} from './PhotoCounter';
 
 const WINDOW_HEIGHT_FRACTION = 0.32;
@@ -67,16 +68,23 @@ function PhotoPage({
       </View>
     );
   }
+  // `Touchable` would dim the photo for the duration of a pinch.
   return (
-    <Touchable
+    <Pressable
+      role="button"
       aria-label={t('photos.open', {position: index + 1, total: count})}
       onPress={onOpen}
       style={styles.page}>
       <SnapbackZoom minScale={1}>
-        <Image source={{uri}} resizeMode="contain" style={size} />
+        <Image
+          source={{uri}}
+          resizeMode="contain"
+          resizeMethod="scale"
+          style={size}
+        />
       </SnapbackZoom>
       <PhotoCounter index={index} count={count} />
-    </Touchable>
+    </Pressable>
   );
 }
 

@@ -130,3 +130,12 @@ export async function tapPush(page: Page, {ref}: RecordedPush) {
     {channel: ALERT_TAP_CHANNEL, message: ref},
   );
 }
+
+/** Resolves once the app has read the notifications that predate its live connection. */
+export async function waitUntilLive(page: Page) {
+  await page.waitForFunction(() =>
+    performance
+      .getEntriesByType('resource')
+      .some(({name}) => name.includes('/api/notifications')),
+  );
+}
