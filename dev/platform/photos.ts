@@ -23,12 +23,12 @@ function chooseImageFiles(selectionLimit: number): Promise<File[]> {
 
 async function pickPhotos(selectionLimit: number): Promise<LocalPhoto[]> {
   const imageFiles = await chooseImageFiles(selectionLimit);
-  return Promise.all(
-    imageFiles.map(async file => {
-      const {width, height} = await createImageBitmap(file);
-      return {uri: URL.createObjectURL(file), width, height};
-    }),
-  );
+  // Only the resizer decodes, as on the phone, where an unreadable file has no size.
+  return imageFiles.map(file => ({
+    uri: URL.createObjectURL(file),
+    width: 0,
+    height: 0,
+  }));
 }
 
 export const photoPicker: PhotoPicker = {

@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {View, type GestureResponderEvent} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -49,6 +49,7 @@ function SwipeButton({label, icon, tone, onPress}: SwipeAction): ReactElement {
 export function SwipeableRow({
   recordId,
   actions,
+  onPress,
   ...rowProps
 }: SwipeableRowProps): ReactElement {
   const styles = useStyles();
@@ -61,6 +62,13 @@ export function SwipeableRow({
       setOpenRecordId(null);
     }
   }, [openRecordId, recordId]);
+
+  /** Lifting the finger after a swipe must not also open the record. */
+  function handlePress(event: GestureResponderEvent): void {
+    if (openRecordId === null) {
+      onPress?.(event);
+    }
+  }
 
   function renderActions(): ReactElement {
     return (
@@ -85,11 +93,13 @@ export function SwipeableRow({
       enabled={actions.length > 0}
       overshootRight={false}
       renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={() => setOpenRecordId(recordId)}
       onSwipeableWillOpen={() => setOpenRecordId(recordId)}
       onSwipeableWillClose={() => setOpenRecordId(null)}
       childrenContainerStyle={styles.foreground}>
       <ListRow
         {...rowProps}
+        onPress={onPress && handlePress}
         accessibilityActions={actions.map(({label}) => ({name: label, label}))}
         onAccessibilityAction={({nativeEvent}) =>
           actions.find(({label}) => label === nativeEvent.actionName)?.onPress()

@@ -2,14 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {
-  getErrorMessage,
-  useConfirmCashAssignmentMutation,
-  type CashEntry,
-} from '../../api';
+import {useConfirmCashAssignmentMutation, type CashEntry} from '../../api';
+import {useRunAction} from '../../hooks';
 import {formatMoney, joinDetails, parseApiAmount} from '../../utils';
-import {Amount, Badge, IconAvatar, ListRow, useToast} from '..';
-import {RowAction} from './RowAction';
+import {Amount, Badge, IconAvatar, ListRow} from '..';
+import {RowFooter} from './RowFooter';
 import {useIsEmployee} from './useIsEmployee';
 
 interface CashRowProps {
@@ -19,26 +16,24 @@ interface CashRowProps {
 
 function ConfirmReceiptAction({cash}: {cash: CashEntry}): ReactElement {
   const {t} = useTranslation('expense');
-  const showToast = useToast();
+  const runAction = useRunAction();
   const [confirmCashAssignment] = useConfirmCashAssignmentMutation();
 
-  async function confirmReceipt(): Promise<void> {
-    try {
-      await confirmCashAssignment({
-        cashAssignmentId: cash.id,
-        cashConfirmation: {expected_amount: cash.amount},
-      }).unwrap();
-      showToast(t('cashRow.confirmSuccess'), 'success');
-    } catch (error) {
-      showToast(getErrorMessage(error), 'error');
-    }
+  function confirmReceipt(): Promise<boolean> {
+    const request = confirmCashAssignment({
+      cashAssignmentId: cash.id,
+      cashConfirmation: {expected_amount: cash.amount},
+    });
+    return runAction(request.unwrap(), t('cashRow.confirmSuccess'));
   }
 
   return (
-    <RowAction
-      icon="check-circle-outline"
-      label={t('cashRow.confirm')}
-      onPress={confirmReceipt}
+    <RowFooter
+      action={{
+        icon: 'check-circle-outline',
+        label: t('cashRow.confirm'),
+        onPress: confirmReceipt,
+      }}
     />
   );
 }

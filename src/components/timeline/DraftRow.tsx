@@ -3,7 +3,12 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getErrorMessage} from '../../api';
-import {isDraftEditable, useDraftActions, type Draft} from '../../hooks';
+import {
+  isDraftEditable,
+  useDraftActions,
+  type Draft,
+  type DraftStatus,
+} from '../../hooks';
 import {joinDetails} from '../../utils';
 import {
   Amount,
@@ -11,9 +16,10 @@ import {
   CategoryIcon,
   StatusBadge,
   SwipeableRow,
+  type Action,
   type SwipeAction,
 } from '..';
-import {RowAction} from './RowAction';
+import {RowFooter} from './RowFooter';
 import {useDiscardDraft} from './useDiscardDraft';
 
 export function DraftBadge({status}: Pick<Draft, 'status'>): ReactElement {
@@ -61,6 +67,14 @@ export const DraftRow = memo(function DraftRowContent({
     tone: 'danger',
     onPress: () => discardDraft(draft),
   };
+  const actionByStatus: Partial<Record<DraftStatus, Action>> = {
+    failed: {
+      label: t('retryUpload'),
+      icon: 'refresh',
+      onPress: () => retryDraft(id),
+    },
+    refused: editAction,
+  };
 
   return (
     <>
@@ -69,12 +83,7 @@ export const DraftRow = memo(function DraftRowContent({
         recordId={id}
         actions={isDraftEditable(draft) ? [editAction, discardAction] : []}
         title={note || categoryName}
-        subtitle={
-          error
-            ? getErrorMessage(error)
-            : joinDetails(!!note && categoryName, siteName)
-        }
-        subtitleColor={error ? 'danger' : 'textSecondary'}
+        subtitle={joinDetails(!!note && categoryName, siteName)}
         leading={<CategoryIcon category={category} />}
         trailing={
           <>
@@ -84,14 +93,12 @@ export const DraftRow = memo(function DraftRowContent({
         }
         onPress={status === 'synced' ? undefined : () => navigate('SyncQueue')}
       />
-      {status === 'failed' && (
-        <RowAction
-          icon="refresh"
-          label={t('retryUpload')}
-          onPress={() => retryDraft(id)}
+      {error && (
+        <RowFooter
+          errorMessage={getErrorMessage(error)}
+          action={actionByStatus[status]}
         />
       )}
-      {status === 'refused' && <RowAction {...editAction} />}
     </>
   );
 });

@@ -1,15 +1,14 @@
 import {useTranslation} from 'react-i18next';
 
-import {getErrorMessage} from '../../api';
-import {useDraftActions, type Draft} from '../../hooks';
+import {useDraftActions, useRunAction, type Draft} from '../../hooks';
 import {formatMoney} from '../../utils';
-import {useConfirm, useToast} from '..';
+import {useConfirm} from '..';
 
 /** Asks for confirmation, deletes the draft, and shows the outcome. */
 export function useDiscardDraft(): (draft: Draft) => Promise<void> {
   const {t} = useTranslation(['sync', 'common']);
   const confirm = useConfirm();
-  const showToast = useToast();
+  const runAction = useRunAction();
   const {discardDraft} = useDraftActions();
 
   return async ({id, amount}) => {
@@ -19,14 +18,8 @@ export function useDiscardDraft(): (draft: Draft) => Promise<void> {
       confirmLabel: t('common:actions.discard'),
       isDestructive: true,
     });
-    if (!isConfirmed) {
-      return;
-    }
-    try {
-      await discardDraft(id);
-      showToast(t('discard.success'), 'success');
-    } catch (error) {
-      showToast(getErrorMessage(error), 'error');
+    if (isConfirmed) {
+      await runAction(discardDraft(id), t('discard.success'));
     }
   };
 }

@@ -1,12 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
-import {
-  getErrorMessage,
-  useWithdrawExpenseMutation,
-  type ExpenseListItem,
-} from '../../api';
+import {useWithdrawExpenseMutation, type ExpenseListItem} from '../../api';
+import {useRunAction} from '../../hooks';
 import {formatMoney} from '../../utils';
-import {useConfirm, useToast} from '..';
+import {useConfirm} from '..';
 
 type WithdrawableExpense = Pick<ExpenseListItem, 'id' | 'amount' | 'version'>;
 
@@ -16,7 +13,7 @@ export function useWithdrawExpense(): (
 ) => Promise<void> {
   const {t} = useTranslation('expense');
   const confirm = useConfirm();
-  const showToast = useToast();
+  const runAction = useRunAction();
   const [withdrawExpense] = useWithdrawExpenseMutation();
 
   return async ({id, amount, version}) => {
@@ -26,17 +23,12 @@ export function useWithdrawExpense(): (
       confirmLabel: t('actions.withdraw'),
       isDestructive: true,
     });
-    if (!isConfirmed) {
-      return;
-    }
-    try {
-      await withdrawExpense({
+    if (isConfirmed) {
+      const request = withdrawExpense({
         expenseId: id,
         expenseVersion: {version},
-      }).unwrap();
-      showToast(t('withdraw.success'), 'success');
-    } catch (error) {
-      showToast(getErrorMessage(error), 'error');
+      });
+      await runAction(request.unwrap(), t('withdraw.success'));
     }
   };
 }

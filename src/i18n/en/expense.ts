@@ -27,14 +27,14 @@ export const expense = {
     spent: 'Spent in {{month}}',
     afterSync: 'After sync',
     lowBalance: 'Your cash is running low',
+    noBalance: 'You have no cash left',
     askForCash: 'Ask for cash',
     statement: 'Statement',
     requestOpen: 'You asked for {{amount}}',
     requestWaiting: 'Waiting for your admin',
     view: 'View',
     emptyTitle: 'No expenses yet',
-    emptyMessage:
-      'When you spend, add it here with a photo of the bill. Your cash left updates by itself.',
+    emptyMessage: 'When you spend, add it here with a photo of the bill.',
   },
   form: {
     titles: {
@@ -53,7 +53,7 @@ export const expense = {
     categoryRequired: 'Choose a category',
     closedSite: 'Closed site',
     noSite: 'No site',
-    overspendTitle: 'This is more than the cash with you',
+    overspendTitle: 'More than the cash you have',
     overspendMessage:
       'Your cash will show {{balance}}, which means the business owes you {{amount}}.',
     overspendConfirm: 'Submit anyway',
@@ -63,8 +63,6 @@ export const expense = {
     resubmitted: 'Sent for review again',
     offline:
       'You are offline. Connect to the internet to save changes to this expense.',
-    conflict:
-      'This expense changed while you were editing. Check it above, then save again.',
     approved: 'This expense is approved, so it can no longer be changed.',
     withdrawn: 'This expense was withdrawn, so it can no longer be changed.',
     draftSentTitle: 'This expense cannot be changed right now',
@@ -83,8 +81,7 @@ export const expense = {
     cameraFailed: 'The camera could not open. Try again, or use the gallery.',
     galleryFailed: 'The gallery could not open. Try again, or use the camera.',
     deniedTitle: 'Camera access is off',
-    deniedMessage:
-      'Choose the bill from your gallery, or allow the camera for Rokad in your phone’s settings.',
+    deniedMessage: 'Use the gallery, or allow the camera in settings.',
     chooseFromGallery: 'Choose from gallery',
   },
   detail: {

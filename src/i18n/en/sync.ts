@@ -22,6 +22,6 @@ export const sync = {
     '{{count}} saved expense cannot be opened. It is still on this phone. Update the app, or add it again.',
   unreadable_other:
     '{{count}} saved expenses cannot be opened. They are still on this phone. Update the app, or add them again.',
-  emptyTitle: 'Everything is sent',
+  emptyTitle: 'Nothing is waiting',
   emptyMessage: 'Expenses that you add without internet wait here.',
 };

@@ -29,14 +29,14 @@ export const expense: typeof english = {
     spent: '{{month}} में खर्च',
     afterSync: 'भेजने के बाद',
     lowBalance: 'आपका कैश कम हो रहा है',
+    noBalance: 'आपके पास कैश नहीं बचा',
     askForCash: 'कैश माँगें',
     statement: 'हिसाब',
     requestOpen: 'आपने {{amount}} माँगे हैं',
     requestWaiting: 'एडमिन के जवाब का इंतज़ार है',
     view: 'देखें',
     emptyTitle: 'अभी कोई खर्च नहीं',
-    emptyMessage:
-      'खर्च करने पर उसे बिल की फ़ोटो के साथ यहाँ जोड़ें। बचा कैश अपने आप बदल जाएगा।',
+    emptyMessage: 'खर्च करने पर उसे बिल की फ़ोटो के साथ यहाँ जोड़ें।',
   },
   form: {
     titles: {
@@ -55,7 +55,7 @@ export const expense: typeof english = {
     categoryRequired: 'खर्च का प्रकार चुनें',
     closedSite: 'बंद साइट',
     noSite: 'कोई साइट नहीं',
-    overspendTitle: 'यह आपके पास के कैश से ज़्यादा है',
+    overspendTitle: 'आपके पास इतना कैश नहीं है',
     overspendMessage:
       'आपका कैश {{balance}} दिखेगा, यानी बिज़नेस को आपको {{amount}} देने होंगे।',
     overspendConfirm: 'फिर भी भेजें',
@@ -64,7 +64,6 @@ export const expense: typeof english = {
     updated: 'बदलाव सेव हो गए',
     resubmitted: 'जाँच के लिए फिर भेज दिया',
     offline: 'इंटरनेट नहीं है। इस खर्च के बदलाव सेव करने के लिए इंटरनेट चालू करें।',
-    conflict: 'आपके बदलाव करते समय यह खर्च बदल गया। ऊपर देख लें, फिर दोबारा सेव करें।',
     approved: 'यह खर्च मंज़ूर हो चुका है, इसलिए अब नहीं बदला जा सकता।',
     withdrawn: 'यह खर्च वापस लिया जा चुका है, इसलिए अब नहीं बदला जा सकता।',
     draftSentTitle: 'यह खर्च अभी नहीं बदला जा सकता',
@@ -83,7 +82,7 @@ export const expense: typeof english = {
     cameraFailed: 'कैमरा नहीं खुला। फिर कोशिश करें या गैलरी से चुनें।',
     galleryFailed: 'गैलरी नहीं खुली। फिर कोशिश करें या कैमरे से फ़ोटो लें।',
     deniedTitle: 'कैमरे की अनुमति बंद है',
-    deniedMessage: 'बिल गैलरी से चुनें, या फ़ोन की सेटिंग में Rokad को कैमरे की अनुमति दें।',
+    deniedMessage: 'गैलरी से चुनें या सेटिंग में कैमरे की अनुमति दें।',
     chooseFromGallery: 'गैलरी से चुनें',
   },
   detail: {

@@ -14,7 +14,7 @@ import {
   type Action,
 } from '../../components';
 import {spacing} from '../../theme';
-import {formatMoney} from '../../utils';
+import {formatMoney, parseApiAmount} from '../../utils';
 
 /** The low-balance warning, and either the open cash request or the way to make one. */
 export function CashActions({
@@ -35,7 +35,11 @@ export function CashActions({
       {isLowBalance && (
         <Banner
           tone="danger"
-          message={t('home.lowBalance')}
+          message={t(
+            parseApiAmount(dashboard.balance) > 0
+              ? 'home.lowBalance'
+              : 'home.noBalance',
+          )}
           action={request ? undefined : requestAction}
         />
       )}

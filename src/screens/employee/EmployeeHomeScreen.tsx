@@ -3,7 +3,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useGetEmployeeDashboardQuery} from '../../api';
-import {Banner, CardSkeleton, EmptyState} from '../../components';
+import {
+  Banner,
+  CardSkeleton,
+  EmptyState,
+  SkeletonGroup,
+} from '../../components';
 import {TimelineList} from '../../components/timeline';
 import {useDrafts, useLoadState, useOwnTimeline} from '../../hooks';
 import {CashActions} from './CashActions';
@@ -35,7 +40,11 @@ export function EmployeeHomeScreen(): ReactElement {
       sites={dashboard?.sites}
       header={
         <>
-          {isDashboardLoading && <CardSkeleton />}
+          {isDashboardLoading && (
+            <SkeletonGroup>
+              <CardSkeleton />
+            </SkeletonGroup>
+          )}
           {dashboard && <CashSummaryCard dashboard={dashboard} />}
           {dashboard && <CashActions dashboard={dashboard} />}
           <SyncProblemBanner drafts={drafts} />

@@ -1,8 +1,6 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getErrorMessage} from '../../../api';
-import {useToast} from '../../../components';
 import {
   useBalanceAfterSync,
   useDraftActions,
@@ -29,24 +27,15 @@ export function DraftForm({
   notice,
 }: DraftFormProps): ReactElement {
   const {t} = useTranslation('expense');
-  const showToast = useToast();
   const isOnline = useIsOnline();
   const {saveDraft} = useDraftActions();
   const form = useExpenseForm(initialValues);
   const balance = useBalanceAfterSync(draftId);
-  const [errorMessage, setErrorMessage] = useState<string>();
 
-  async function storeDraft(values: ExpenseValues): Promise<boolean> {
-    setErrorMessage(undefined);
-    try {
-      const photos = values.photos.filter(isLocalPhoto);
-      await saveDraft({...values, id: draftId, photos});
-    } catch (error) {
-      setErrorMessage(getErrorMessage(error));
-      return false;
-    }
-    showToast(t(isOnline ? 'form.saved' : 'form.savedOffline'), 'success');
-    return true;
+  async function storeDraft(values: ExpenseValues): Promise<string> {
+    const photos = values.photos.filter(isLocalPhoto);
+    await saveDraft({...values, id: draftId, photos});
+    return t(isOnline ? 'form.saved' : 'form.savedOffline');
   }
 
   return (
@@ -54,7 +43,6 @@ export function DraftForm({
       form={form}
       onSave={storeDraft}
       balance={balance}
-      errorMessage={errorMessage}
       notice={notice}
     />
   );

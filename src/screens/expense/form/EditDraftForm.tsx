@@ -3,7 +3,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getErrorMessage} from '../../../api';
-import {Banner, CardSkeleton, EmptyState, Screen} from '../../../components';
+import {
+  Banner,
+  CardSkeleton,
+  EmptyState,
+  Screen,
+  SkeletonGroup,
+} from '../../../components';
 import {
   isDraftEditable,
   useDraftForEditing,
@@ -37,7 +43,9 @@ export function EditDraftForm({draftId}: {draftId: string}): ReactElement {
   if (!photos) {
     return (
       <Screen>
-        <CardSkeleton />
+        <SkeletonGroup>
+          <CardSkeleton />
+        </SkeletonGroup>
       </Screen>
     );
   }

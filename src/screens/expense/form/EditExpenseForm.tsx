@@ -7,7 +7,6 @@ import {
   OfflineBanner,
   QueryPlaceholder,
   Screen,
-  useToast,
 } from '../../../components';
 import {ExpenseChangeNotice} from '../../../components/expense';
 import {
@@ -35,7 +34,6 @@ function LoadedExpenseForm({
   fetchExpense,
 }: LoadedExpenseFormProps): ReactElement {
   const {t} = useTranslation('expense');
-  const showToast = useToast();
   const isOnline = useIsOnline();
   const balance = useBalanceAfterSync();
   const form = useExpenseForm(
@@ -44,7 +42,7 @@ function LoadedExpenseForm({
       initialExpense.photos.map(({id}) => ({id})),
     ),
   );
-  const {updateExpense, isUpdating, errorMessage} = useExpenseUpdate({
+  const {updateExpense, isUpdating} = useExpenseUpdate({
     form,
     initialExpense,
     fetchExpense,
@@ -52,12 +50,9 @@ function LoadedExpenseForm({
   const {status, amount} = currentExpense;
   const isRejected = status === 'rejected';
 
-  async function saveExpense(values: ExpenseValues): Promise<boolean> {
-    const isSaved = await updateExpense(values);
-    if (isSaved) {
-      showToast(t(isRejected ? 'form.resubmitted' : 'form.updated'), 'success');
-    }
-    return isSaved;
+  async function saveExpense(values: ExpenseValues): Promise<string> {
+    await updateExpense(values);
+    return t(isRejected ? 'form.resubmitted' : 'form.updated');
   }
 
   return (
@@ -69,10 +64,10 @@ function LoadedExpenseForm({
       initialSiteName={initialExpense.site_name}
       submitLabel={t(isRejected ? 'form.resubmit' : 'form.saveChanges')}
       isSubmitDisabled={!isOnline || !isExpenseEditable(status)}
-      errorMessage={
+      lockMessage={
         status === 'approved' || status === 'withdrawn'
           ? t(`form.${status}`)
-          : errorMessage
+          : undefined
       }
       notice={
         <>

@@ -1,6 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
-import {useWatch, type FieldErrors} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
@@ -11,9 +10,9 @@ import {
   RowGroup,
   SelectField,
   useConfirm,
-  useDiscardGuard,
   type Option,
 } from '../../../components';
+import {useFormSubmit} from '../../../hooks';
 import {
   formatMoney,
   parseAmountInput,
@@ -28,10 +27,21 @@ import {useActiveSites} from './useActiveSites';
 import type {ExpenseFormState} from './useExpenseForm';
 import {usePhotoCapture} from './usePhotoCapture';
 
+const ERROR_FIELDS = {
+  amount: 'amount',
+  date: 'date',
+  note: 'note',
+  site_id: 'siteId',
+  file: 'photos',
+  photo_ids: 'photos',
+  photo_too_large: 'photos',
+  unsupported_photo: 'photos',
+} as const;
+
 interface ExpenseFormProps {
   form: ExpenseFormState;
-  /** Resolves to whether the expense was saved, which closes the form. */
-  onSave: (values: ExpenseValues) => Promise<boolean>;
+  /** Resolves to the success message. */
+  onSave: (values: ExpenseValues) => Promise<string>;
   /** The current balance, after waiting drafts. Undefined while it is unknown. */
   balance: Paise | undefined;
   /** The part of this expense that `balance` already includes. */
@@ -41,7 +51,8 @@ interface ExpenseFormProps {
   /** Defaults to "Submit" with the typed amount. */
   submitLabel?: string;
   isSubmitDisabled?: boolean;
-  errorMessage?: string;
+  /** Why the expense can no longer be saved. */
+  lockMessage?: string;
   notice?: ReactNode;
 }
 
@@ -53,14 +64,12 @@ export function ExpenseForm({
   initialSiteName,
   submitLabel,
   isSubmitDisabled,
-  errorMessage,
+  lockMessage,
   notice,
 }: ExpenseFormProps): ReactElement {
   const {t} = useTranslation(['expense', 'common']);
-  const navigation = useNavigation();
   const confirm = useConfirm();
-  const {control, handleSubmit, formState} = form;
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const {control, formState} = form;
   const capture = usePhotoCapture(form);
   const typedAmount = parseAmountInput(
     useWatch({control, name: 'amount'}),
@@ -100,20 +109,19 @@ export function ExpenseForm({
     });
   }
 
-  async function saveExpense(values: ExpenseValues): Promise<void> {
-    Keyboard.dismiss();
-    const isConfirmed = await confirmOverspend(parseApiAmount(values.amount));
-    if (isConfirmed && (await onSave(values))) {
-      allowLeaving();
-      navigation.goBack();
-    }
-  }
+  const {submit, errorMessage} = useFormSubmit({
+    form,
+    errorFields: ERROR_FIELDS,
+    save: async values =>
+      (await confirmOverspend(parseApiAmount(values.amount)))
+        ? onSave(values)
+        : null,
+  });
 
-  /** The keyboard would cover the errors of the fields that take no text. */
-  function revealErrors({amount, note}: FieldErrors<ExpenseValues>): void {
-    if (!amount && !note) {
-      Keyboard.dismiss();
-    }
+  function submitForm(): Promise<void> {
+    // The keyboard would cover the errors of the photos and the category.
+    Keyboard.dismiss();
+    return submit();
   }
 
   const defaultSubmitLabel = typedAmount
@@ -122,11 +130,11 @@ export function ExpenseForm({
 
   return (
     <FormScreen
-      errorMessage={errorMessage}
+      errorMessage={lockMessage ?? errorMessage}
       submit={{
         label: submitLabel ?? defaultSubmitLabel,
         disabled: isSubmitDisabled || capture.resizingCount > 0,
-        onPress: handleSubmit(saveExpense, revealErrors),
+        onPress: submitForm,
       }}>
       {notice}
       <ExpenseAmountField

@@ -1,9 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {
-  applyFieldErrors,
-  getErrorMessage,
   toApiError,
   useUpdateExpenseMutation,
   type ExpenseDetailResponse,
@@ -23,11 +20,9 @@ interface ExpenseUpdateOptions {
 }
 
 interface ExpenseUpdate {
-  /** Resolves to whether the server accepted `values`. */
-  updateExpense(values: ExpenseValues): Promise<boolean>;
+  updateExpense(values: ExpenseValues): Promise<void>;
   /** True from the update request on, unless it fails. */
   isUpdating: boolean;
-  errorMessage: string | undefined;
 }
 
 /** Uploads the new photos, then saves the fields against the version that the user saw. */
@@ -36,11 +31,9 @@ export function useExpenseUpdate({
   initialExpense,
   fetchExpense,
 }: ExpenseUpdateOptions): ExpenseUpdate {
-  const {t} = useTranslation('expense');
   const {uploadPhoto} = useFileActions();
   const [putExpense, {isLoading, isSuccess}] = useUpdateExpenseMutation();
   const [version, setVersion] = useState(initialExpense.version);
-  const [errorMessage, setErrorMessage] = useState<string>();
   const expenseId = initialExpense.id;
 
   function keepPhotos(predicate: (photo: FormPhoto) => boolean): void {
@@ -48,18 +41,14 @@ export function useExpenseUpdate({
     form.setValue('photos', photos, {shouldDirty: true});
   }
 
-  /** Resolves to false, after removing `photo` from the form, when the server refuses it. */
-  async function uploadLocalPhoto({id, uri}: DraftPhoto): Promise<boolean> {
+  async function uploadLocalPhoto({id, uri}: DraftPhoto): Promise<void> {
     try {
       await uploadPhoto({expenseId, photoId: id, jpegUri: uri});
-      return true;
     } catch (error) {
-      if (!PHOTO_REFUSAL_STATUSES.includes(toApiError(error).status)) {
-        throw error;
+      if (PHOTO_REFUSAL_STATUSES.includes(toApiError(error).status)) {
+        keepPhotos(photo => photo.id !== id);
       }
-      keepPhotos(photo => photo.id !== id);
-      form.setError('photos', {message: getErrorMessage(error)});
-      return false;
+      throw error;
     }
   }
 
@@ -75,34 +64,14 @@ export function useExpenseUpdate({
     }
   }
 
-  async function showFailure(error: unknown): Promise<void> {
-    if (CONFLICT_CODES.includes(toApiError(error).code)) {
-      await adoptCurrentVersion();
-      setErrorMessage(t('form.conflict'));
-    } else if (
-      !applyFieldErrors(error, form.setError, {
-        amount: 'amount',
-        date: 'date',
-        note: 'note',
-        site_id: 'siteId',
-        photo_ids: 'photos',
-      })
-    ) {
-      setErrorMessage(getErrorMessage(error));
-    }
-  }
-
   async function updateExpense({
     photos,
     siteId,
     ...fields
-  }: ExpenseValues): Promise<boolean> {
-    setErrorMessage(undefined);
+  }: ExpenseValues): Promise<void> {
     try {
       for (const photo of photos.filter(isLocalPhoto)) {
-        if (!(await uploadLocalPhoto(photo))) {
-          return false;
-        }
+        await uploadLocalPhoto(photo);
       }
       await putExpense({
         expenseId,
@@ -113,12 +82,13 @@ export function useExpenseUpdate({
           version,
         },
       }).unwrap();
-      return true;
     } catch (error) {
-      await showFailure(error);
-      return false;
+      if (CONFLICT_CODES.includes(toApiError(error).code)) {
+        await adoptCurrentVersion();
+      }
+      throw error;
     }
   }
 
-  return {updateExpense, isUpdating: isLoading || isSuccess, errorMessage};
+  return {updateExpense, isUpdating: isLoading || isSuccess};
 }
