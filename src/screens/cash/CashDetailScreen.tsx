@@ -8,7 +8,14 @@ import {
   useGetMemberQuery,
   type CashAssignmentResponse,
 } from '../../api';
-import {Badge, Button, QueryState, Screen, Text} from '../../components';
+import {
+  Badge,
+  Banner,
+  Button,
+  QueryState,
+  Screen,
+  Text,
+} from '../../components';
 import {useLoadState, useMembership, useRunAction} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney, parseApiAmount} from '../../utils';
@@ -86,7 +93,7 @@ export function CashDetailScreen({
   route,
   navigation,
 }: ScreenProps<'CashDetail'>): ReactElement {
-  const {t} = useTranslation('cash');
+  const {t} = useTranslation(['cash', 'members']);
   const {role, organization} = useMembership();
   const query = useLoadState(useGetCashAssignmentQuery(route.params));
   const cash = query.data;
@@ -117,6 +124,9 @@ export function CashDetailScreen({
       <QueryState query={query}>
         {data => (
           <>
+            {member?.is_erased && (
+              <Banner tone="neutral" message={t('members:detail.erased')} />
+            )}
             <CashSummary cash={data} />
             <CashFacts cash={data} />
           </>

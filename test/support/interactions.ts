@@ -1,0 +1,21 @@
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  within,
+} from '@testing-library/react-native';
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', {name}));
+}
+
+export async function pressDialogButton(name: string | RegExp) {
+  const dialog = await screen.findByTestId('confirm-dialog');
+  await userEvent.press(within(dialog).getByRole('button', {name}));
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export {waitForRoute} from '../navigation/waitForRoute';
