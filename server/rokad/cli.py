@@ -9,7 +9,7 @@ from uuid import UUID
 
 import typer
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import ArgumentError, DBAPIError
 
 import rokad.tables  # noqa: F401
 from rokad.billing import service as billing_service
@@ -151,6 +151,8 @@ def report_errors() -> Iterator[None]:
         message = "; ".join(
             f"{'.'.join(map(str, item['loc'])).upper()}: {item['msg']}" for item in error.errors()
         )
+    except ArgumentError as error:
+        message = f"DATABASE_URL: {error}"
     except DBAPIError as error:
         message = f"PostgreSQL: {str(error.orig).splitlines()[0]}"
     except (DomainError, BlobStoreError, OSError) as error:

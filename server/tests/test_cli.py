@@ -44,6 +44,10 @@ def test_missing_database_is_reported_in_one_line(run_cli, database_url):
     assert "rokad_absent" in line
 
 
+def test_malformed_database_url_is_named(run_cli):
+    assert run_cli("migrate", DATABASE_URL="rokad").stderr.startswith("Error: DATABASE_URL: ")
+
+
 def test_missing_setting_is_named(run_cli):
     result = run_cli("list-deletions", SMTP_HOST=None)
 
