@@ -1,48 +1,28 @@
-import socket
 from asyncio import run
 from dataclasses import replace
-from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.controller import Controller
 
 from dev.settings import create_local_settings
 from rokad.auth.code_email import render_code_email
 from rokad.core.enums import Language
 from rokad.emails.rendering import EmailContent, EmailItem, render_email
 from rokad.gateways.mailer import MailDeliveryError, RecipientRefusedError, SmtpMailer
+from tests.support.services import find_free_port, run_smtp
 
 CODE_EMAIL = render_code_email("meena@example.com", Language.HINDI, "123456")
 REFUSALS = {"unknown@example.com": "550 No such user", "busy@example.com": "450 Try later"}
 
 
-class RecordingHandler:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
-        envelope.rcpt_tos.append(address)
-        return REFUSALS.get(address, "250 OK")
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
-
-
 @pytest.fixture
 def port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
+    return find_free_port()
 
 
 @pytest.fixture
 def messages(port):
-    controller = Controller(
-        RecordingHandler(), hostname="127.0.0.1", port=port, ready_timeout=30, enable_SMTPUTF8=False
-    )
-    controller.start()
-    yield controller.handler.messages
-    controller.stop()
+    with run_smtp(port, REFUSALS) as inbox:
+        yield inbox.messages
 
 
 @pytest.fixture

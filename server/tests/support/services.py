@@ -51,8 +51,13 @@ def run_redis(port):
 
 
 class SmtpInbox:
-    def __init__(self):
+    def __init__(self, refusals):
         self.messages = []
+        self._refusals = refusals
+
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        envelope.rcpt_tos.append(address)
+        return self._refusals.get(address, "250 OK")
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         self.messages.append(
@@ -65,10 +70,16 @@ class SmtpInbox:
 
 
 @contextmanager
-def run_smtp(port):
-    inbox = SmtpInbox()
+def run_smtp(port, refusals=None):
+    """`refusals` maps a recipient to the server's reply."""
+    inbox = SmtpInbox(refusals or {})
     controller = Controller(
-        inbox, "127.0.0.1", port, ready_timeout=WAIT_TIMEOUT_SECONDS, server_hostname="localhost"
+        inbox,
+        "127.0.0.1",
+        port,
+        ready_timeout=WAIT_TIMEOUT_SECONDS,
+        server_hostname="localhost",
+        enable_SMTPUTF8=False,
     )
     controller.start()
     try:
