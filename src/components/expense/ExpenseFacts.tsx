@@ -12,8 +12,9 @@ import {Amount} from '../money/Amount';
 import {DetailRow} from '../rows/DetailRow';
 import {ListRow} from '../rows/ListRow';
 import {RowGroup} from '../rows/RowGroup';
+import {isCountedAsSpent} from '../timeline';
 
-/** A longer amount does not fit beside the name in the large size. */
+/** A longer amount does not fit beside the avatar and name in the large size. */
 const MAX_FIGURE_LENGTH = 9;
 
 interface ExpenseProps {
@@ -25,10 +26,11 @@ function SummaryRow({expense}: ExpenseProps): ReactElement {
   const isOwn = useMembership().id === expense.member_id;
   const balance = parseApiAmount(expense.member_balance);
   const balanceKey = balance < 0 ? 'owed' : 'left';
-  const isCounted = ['pending', 'approved'].includes(expense.status);
+
+  const isLongAmount = formatMoney(expense.amount).length > MAX_FIGURE_LENGTH;
   return (
     <ListRow
-      leading={<Avatar name={expense.member_name} />}
+      leading={!isLongAmount && <Avatar name={expense.member_name} />}
       title={expense.member_name}
       subtitle={t(`facts.${isOwn ? 'ownBalance' : 'balance'}.${balanceKey}`, {
         amount: formatMoney(Math.abs(balance)),
@@ -38,12 +40,8 @@ function SummaryRow({expense}: ExpenseProps): ReactElement {
         <>
           <Amount
             value={expense.amount}
-            variant={
-              formatMoney(expense.amount).length > MAX_FIGURE_LENGTH
-                ? 'title'
-                : 'figure'
-            }
-            color={isCounted ? 'text' : 'textSecondary'}
+            variant={isLongAmount ? 'title' : 'figure'}
+            color={isCountedAsSpent(expense.status) ? 'text' : 'textSecondary'}
           />
           <StatusBadge status={expense.status} />
         </>

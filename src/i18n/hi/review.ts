@@ -20,7 +20,7 @@ export const review: typeof english = {
       left: 'आपके पास {{amount}} बाकी हैं',
       owed: 'बिज़नेस से आपको {{amount}} लेने हैं',
     },
-    history: 'इतिहास',
+    history: 'बदलाव',
     notEdited: 'बदला नहीं गया',
     edited_one: '{{count}} बार बदला',
     edited_other: '{{count}} बार बदला',
@@ -41,7 +41,7 @@ export const review: typeof english = {
     emptyAction: 'रिपोर्ट देखें',
     select: 'चुनें',
     selectAll: 'सभी चुनें',
-    selectNone: 'सब हटाएँ',
+    selectNone: 'निशान हटाएँ',
     selected: '{{selectedCount}} चुने',
     selectionLimit: 'एक बार में ज़्यादा से ज़्यादा {{limit}} खर्च मंज़ूर हो सकते हैं।',
     duplicatesSkipped: 'जो खर्च शायद दोबारा भेजे गए हैं, उन्हें अलग से खोलकर जाँचें।',
@@ -113,7 +113,7 @@ export const review: typeof english = {
     openOther: 'दूसरा खोलें',
   },
   history: {
-    emptyTitle: 'अभी कोई इतिहास नहीं',
+    emptyTitle: 'अभी कोई बदलाव नहीं',
     emptyMessage: 'इस खर्च का हर बदलाव यहाँ दिखेगा।',
     reason: 'वजह: {{reason}}',
     actions: {

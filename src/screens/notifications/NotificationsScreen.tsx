@@ -3,12 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {
-  getErrorMessage,
   useMarkNotificationsReadMutation,
   useNotificationsInfiniteQuery,
 } from '../../api';
-import {EmptyState, PagedList, TextLink, useToast} from '../../components';
-import {useAppSelector, useMembership, usePagedLoadState} from '../../hooks';
+import {EmptyState, PagedList, TextLink} from '../../components';
+import {
+  useAppSelector,
+  useMembership,
+  usePagedLoadState,
+  useRunAction,
+} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {selectUnreadCount} from '../../store/selectors';
 import {spacing} from '../../theme';
@@ -18,16 +22,14 @@ import {PermissionHint} from './PermissionHint';
 
 function MarkAllReadLink(): ReactElement {
   const {t} = useTranslation('notifications');
-  const showToast = useToast();
+  const runAction = useRunAction();
   const [markNotificationsRead] = useMarkNotificationsReadMutation();
 
-  async function markAllRead(): Promise<void> {
-    try {
-      await markNotificationsRead({notificationsRead: {}}).unwrap();
-      showToast(t('markedAllRead'), 'success');
-    } catch (error) {
-      showToast(getErrorMessage(error), 'error');
-    }
+  function markAllRead(): Promise<boolean> {
+    return runAction(
+      markNotificationsRead({notificationsRead: {}}).unwrap(),
+      t('markedAllRead'),
+    );
   }
 
   return (

@@ -42,6 +42,7 @@ export function DecisionButtons({
           label={t('decision.reject')}
           disabled={isDisabled}
           onPress={onReject}
+          style={styles.button}
         />
         <Button
           variant="success"
@@ -49,6 +50,7 @@ export function DecisionButtons({
           label={approveLabel}
           disabled={isDisabled}
           onPress={onApprove}
+          style={styles.button}
         />
       </ButtonRow>
       {onApproveAndNext && (
@@ -65,5 +67,6 @@ export function DecisionButtons({
 }
 
 const styles = StyleSheet.create({
+  button: {flexGrow: 1},
   link: {marginTop: -spacing.sm, marginBottom: -spacing.md},
 });

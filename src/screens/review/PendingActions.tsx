@@ -44,18 +44,28 @@ export function PendingActions({
     navigation.popTo('Tabs', {screen: 'ReviewQueue'});
   }
 
-  async function approve(onApproved: () => void): Promise<void> {
+  function openNextExpense(): void {
+    navigation.setParams({expenseId: nextExpenseId});
+  }
+
+  function finishReview(message: string, navigate: () => void): void {
+    showToast(message, 'success');
+    // The admin may have left this screen while the request was pending.
+    if (navigation.isFocused()) {
+      navigate();
+    }
+  }
+
+  async function approve(navigate: () => void): Promise<void> {
     if (await review.approve()) {
-      showToast(t('decision.approved', {amount}), 'success');
-      onApproved();
+      finishReview(t('decision.approved', {amount}), navigate);
     }
   }
 
   async function reject(reason: string): Promise<void> {
     if (await review.reject(reason)) {
       setIsRejecting(false);
-      showToast(t('decision.rejected', {amount}), 'success');
-      returnToQueue();
+      finishReview(t('decision.rejected', {amount}), returnToQueue);
     }
   }
 
@@ -85,8 +95,7 @@ export function PendingActions({
         onApproveAndNext={
           nextExpenseId === undefined
             ? undefined
-            : () =>
-                approve(() => navigation.setParams({expenseId: nextExpenseId}))
+            : () => approve(openNextExpense)
         }
       />
       <RejectSheet

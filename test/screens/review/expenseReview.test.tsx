@@ -112,6 +112,20 @@ describe('approval', () => {
     expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
   });
 
+  test('a response that arrives after leaving does not navigate', async () => {
+    const approval = createDeferredReply();
+    await renderReview([expense], {
+      routes: {'POST /expenses/{id}/approve': approval.reply},
+    });
+    await pressButton('Approve');
+    await goBack();
+
+    approval.resolve({...expense, status: 'approved', version: 2});
+
+    await screen.findByText('₹500 approved');
+    expect(getCurrentRoute()?.name).toBe('Home');
+  });
+
   test('a failure stays on the expense and states the cause', async () => {
     await renderReview([expense], {
       routes: {'POST /expenses/{id}/approve': NETWORK_ERROR},
