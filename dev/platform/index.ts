@@ -2,8 +2,8 @@ import axios from 'axios';
 
 import {version} from '../../package.json';
 import type {Platform} from '../../src/platform';
-import {FakeBilling} from '../../test/fakes/billing';
 import {SERVER_URL} from '../serverUrl';
+import {createBilling} from './billing';
 import {connectivity} from './connectivity';
 import {files, sharing} from './files';
 import {permissions} from './permissions';
@@ -22,7 +22,7 @@ export const browserPlatform: Platform = {
     defaultServerUrl: SERVER_URL,
     allowsHttp: true,
   },
-  billing: new FakeBilling(),
+  billing: createBilling(),
   charts: {
     loadSurface: async () => (await import('./ChartSurface')).ChartSurface,
   },

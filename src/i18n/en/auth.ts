@@ -2,7 +2,7 @@ export const auth = {
   tagline: "Know where your team's cash went.",
   email: {
     title: 'Sign in or get started',
-    message: 'We will e-mail you a 6-digit code. No password needed.',
+    message: 'We will e-mail you a 6-digit code.',
     placeholder: 'name@example.com',
     submit: 'Send code',
   },

@@ -4,7 +4,11 @@ export const plan = {
     daysLeft_one: '{{count}} day left',
     daysLeft_other: '{{count}} days left',
   },
-  active: {title: 'Plan active', until: 'Paid until {{date}}'},
+  active: {
+    screenTitle: 'Your plan',
+    title: 'Plan active',
+    until: 'Paid until {{date}}',
+  },
   expired: {
     trialTitle: 'Your free trial has ended',
     planTitle: 'Your plan has ended',
@@ -31,13 +35,15 @@ export const plan = {
   unverified: {
     title: 'Your payment is not confirmed yet',
     message:
-      'Do not pay again. Tap Confirm payment now, or Restore purchase when you come back later. If neither works, write to us.',
+      'Do not pay again. Tap Confirm payment now, or Restore purchase when you come back later.',
     action: 'Confirm payment',
   },
   contact: {
     title: 'Write to us to subscribe',
     extendTitle: 'Write to us to extend your plan',
     message: 'You cannot pay inside this app. We will set up your plan.',
+    helpTitle: 'Still not working?',
+    helpMessage: 'Send us the receipt from the store.',
     write: 'Write an e-mail',
     subject: 'Rokad plan for {{name}} ({{id}})',
     noMailApp: 'No e-mail app opened. Write to {{email}}',

@@ -4,7 +4,7 @@ export const auth: typeof english = {
   tagline: 'जानें, आपकी टीम का कैश कहाँ गया।',
   email: {
     title: 'साइन इन या शुरुआत करें',
-    message: 'हम ई-मेल पर 6 अंकों का कोड भेजेंगे। पासवर्ड नहीं चाहिए।',
+    message: 'हम ई-मेल पर 6 अंकों का कोड भेजेंगे।',
     placeholder: 'name@example.com',
     submit: 'कोड भेजें',
   },

@@ -76,5 +76,7 @@ const useStyles = makeStyles(({colors}) => ({
     height: '100%',
     // iOS sends no touches to a view whose opacity is 0.01 or less.
     opacity: 0.02,
+    // Every touch then lands beyond the text, which keeps the caret at its end.
+    fontSize: 1,
   },
 }));

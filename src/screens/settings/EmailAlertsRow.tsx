@@ -1,16 +1,16 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getErrorMessage, useUpdateMembershipMutation} from '../../api';
-import {SwitchRow, useToast} from '../../components';
-import {useMembership, useRefresh} from '../../hooks';
+import {useUpdateMembershipMutation} from '../../api';
+import {SwitchRow} from '../../components';
+import {useMembership, useRefresh, useRunAction} from '../../hooks';
 
 export function EmailAlertsRow(): ReactElement {
   const {t} = useTranslation('settings');
   const membership = useMembership();
   const [updateMembership] = useUpdateMembershipMutation();
   const refresh = useRefresh();
-  const showToast = useToast();
+  const runAction = useRunAction();
   const [pendingValue, setPendingValue] = useState<boolean>();
 
   async function saveValue(value: boolean): Promise<void> {
@@ -18,17 +18,12 @@ export function EmailAlertsRow(): ReactElement {
       return;
     }
     setPendingValue(value);
-    try {
-      await updateMembership({
-        membershipUpdate: {email_alerts: value},
-      }).unwrap();
+    const membershipUpdate = {email_alerts: value};
+    if (await runAction(updateMembership({membershipUpdate}).unwrap())) {
       // The switch would flip back until the membership has been fetched again.
       await refresh();
-    } catch (error) {
-      showToast(getErrorMessage(error), 'error');
-    } finally {
-      setPendingValue(undefined);
     }
+    setPendingValue(undefined);
   }
 
   return (

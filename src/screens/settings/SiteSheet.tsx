@@ -1,5 +1,5 @@
 import {yupResolver} from '@hookform/resolvers/yup';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
@@ -10,7 +10,14 @@ import {
   useUpdateSiteMutation,
   type SiteResponse,
 } from '../../api';
-import {Banner, Button, Sheet, TextField, useToast} from '../../components';
+import {
+  Banner,
+  Button,
+  Sheet,
+  TextField,
+  useConfirmDiscard,
+  useToast,
+} from '../../components';
 import {useRecordId} from '../../hooks';
 import {createNameRule} from '../../utils';
 
@@ -28,11 +35,24 @@ export function SiteSheet({site, onClose}: SiteSheetProps): ReactElement {
   const [createSite] = useCreateSiteMutation();
   const [updateSite] = useUpdateSiteMutation();
   const showToast = useToast();
+  const confirmDiscard = useConfirmDiscard();
+  const [isVisible, setIsVisible] = useState(true);
   const {control, handleSubmit, setError, formState} = useForm({
     resolver: yupResolver(schema),
     defaultValues: {name: site?.name ?? ''},
   });
-  const errorMessage = formState.errors.root?.message;
+  const {errors, isDirty} = formState;
+  const errorMessage = errors.root?.message;
+
+  async function requestClose(): Promise<void> {
+    // iOS shows one modal at a time, so the sheet hides during the question.
+    setIsVisible(false);
+    if (!isDirty || (await confirmDiscard())) {
+      onClose();
+    } else {
+      setIsVisible(true);
+    }
+  }
 
   /** Saves the typed name together with `active`, which is omitted when it does not change. */
   function saveSite(
@@ -54,8 +74,8 @@ export function SiteSheet({site, onClose}: SiteSheetProps): ReactElement {
 
   return (
     <Sheet
-      isVisible
-      onClose={onClose}
+      isVisible={isVisible}
+      onClose={requestClose}
       title={t(site ? 'sites.edit' : 'sites.add')}
       footer={
         <>

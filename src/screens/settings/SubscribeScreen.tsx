@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useLayoutEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -40,6 +40,12 @@ export function SubscribeScreen({
   const isActive = status === 'active';
   const canBuy = !isActive && !retryVerification && productId !== undefined;
 
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: t(isActive ? 'active.screenTitle' : 'subscribe'),
+    });
+  }, [navigation, t, isActive]);
+
   const actions = !isActive && (
     <>
       {!!errorMessage && <Banner tone="danger" message={errorMessage} />}
@@ -64,10 +70,17 @@ export function SubscribeScreen({
   return (
     <Screen footer={actions}>
       {retryVerification && !isActive ? (
-        <OperatorContactCard
-          title={t('unverified.title')}
-          message={t('unverified.message')}
-        />
+        <>
+          <Banner
+            tone="warning"
+            title={t('unverified.title')}
+            message={t('unverified.message')}
+          />
+          <OperatorContactCard
+            title={t('contact.helpTitle')}
+            message={t('contact.helpMessage')}
+          />
+        </>
       ) : (
         <PlanOverview />
       )}
