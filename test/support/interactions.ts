@@ -14,6 +14,10 @@ export async function pressDialogButton(name: string | RegExp) {
   await userEvent.press(within(dialog).getByRole('button', {name}));
 }
 
+export async function chooseOption(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('radio', {name}));
+}
+
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
