@@ -37,7 +37,7 @@ scene('admin-home/search', async ({page, business, network, openApp, t}) => {
     employee_count: 20,
   }));
   await openApp(business.admin);
-  await page.getByRole('textbox', {name: t('members:home.search')}).fill('zz');
+  await page.getByLabel(t('members:home.search')).fill('zz');
   await expect(page.getByText(t('members:home.noMatchTitle'))).toBeVisible();
 });
 

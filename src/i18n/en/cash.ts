@@ -22,7 +22,7 @@ export const cash = {
   alreadySaved: {
     title: '{{amount}} is already saved',
     message:
-      'Your earlier try went through, and nothing was saved twice. If it is not right, open it and correct it.',
+      'Your earlier try went through, and nothing was saved twice. If the amount is wrong, open the record to correct it.',
     open: 'Open this record',
   },
   detail: {

@@ -43,7 +43,7 @@ export const members = {
   form: {
     add: {employee: 'Add employee', admin: 'Add admin'},
     edit: {employee: 'Edit employee', admin: 'Edit admin'},
-    emailHint: 'They get an invite here, and sign in with this address.',
+    emailHint: 'They sign in with this address.',
     ownEmailHint: 'You cannot change your own e-mail address.',
     phone: 'Phone (optional)',
     threshold: 'Low-balance alert (optional)',

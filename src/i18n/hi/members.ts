@@ -44,7 +44,7 @@ export const members: typeof english = {
   form: {
     add: {employee: 'कर्मचारी जोड़ें', admin: 'एडमिन जोड़ें'},
     edit: {employee: 'कर्मचारी की जानकारी', admin: 'एडमिन की जानकारी'},
-    emailHint: 'इसी पते पर न्योता जाएगा, और वे इसी से साइन इन करेंगे।',
+    emailHint: 'वे इसी पते से साइन इन करेंगे।',
     ownEmailHint: 'आप अपना ई-मेल पता खुद नहीं बदल सकते।',
     phone: 'फ़ोन (ज़रूरी नहीं)',
     threshold: 'कम कैश की सूचना (ज़रूरी नहीं)',

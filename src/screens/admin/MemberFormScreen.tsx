@@ -19,7 +19,7 @@ import {
 } from '../../components';
 import {useLoadState, useMembership} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
-import {formatAmountInput, formatMoney, parseAmountInput} from '../../utils';
+import {formatMoney, parseAmountInput} from '../../utils';
 import {DeleteMemberButton} from './DeleteMemberButton';
 import {useMemberForm} from './useMemberForm';
 
@@ -89,7 +89,7 @@ function MemberForm({role, member}: MemberFormProps): ReactElement {
             name="threshold"
             kind="amount"
             label={t('form.threshold')}
-            placeholder={formatAmountInput(organization.default_threshold)}
+
             hint={
               threshold === undefined
                 ? t('form.thresholdDefault', {

@@ -25,25 +25,32 @@ export function AlreadySavedNotice({
     Keyboard.dismiss();
   }, [allowLeaving]);
 
+  function openRecord(): void {
+    navigation.dispatch(
+      StackActions.popTo('CashDetail', {cashAssignmentId: cash.id}),
+    );
+  }
+
   return (
     <Screen
       footer={
-        <Button label={t('common:actions.done')} onPress={navigation.goBack} />
+        <>
+          <Button
+            variant="outline"
+            label={t('alreadySaved.open')}
+            onPress={openRecord}
+          />
+          <Button
+            label={t('common:actions.done')}
+            onPress={navigation.goBack}
+          />
+        </>
       }>
       <EmptyState
         icon="check-circle-outline"
         tone="success"
         title={t('alreadySaved.title', {amount: formatMoney(cash.amount)})}
         message={t('alreadySaved.message')}
-      />
-      <Button
-        variant="outline"
-        label={t('alreadySaved.open')}
-        onPress={() =>
-          navigation.dispatch(
-            StackActions.popTo('CashDetail', {cashAssignmentId: cash.id}),
-          )
-        }
       />
     </Screen>
   );

@@ -9,7 +9,12 @@ import {
 } from '../../../api';
 import {Button, useConfirm} from '../../../components';
 import {useRunAction} from '../../../hooks';
-import {formatMoney, formatTimestamp, joinDetails} from '../../../utils';
+import {
+  formatMoney,
+  formatRelativeDate,
+  getCalendarDate,
+  joinDetails,
+} from '../../../utils';
 import {usePlanGuard} from '../usePlanGuard';
 import {NoticeCard} from './NoticeCard';
 
@@ -58,7 +63,10 @@ export function CashRequestCard({
       icon="hand-coin-outline"
       tone="warning"
       title={t('status.askedFor', {amount})}
-      message={joinDetails(request.note, formatTimestamp(request.created_at))}>
+      message={joinDetails(
+        request.note,
+        formatRelativeDate(getCalendarDate(request.created_at)),
+      )}>
       {member.active && (
         <Button
           variant="tonal"

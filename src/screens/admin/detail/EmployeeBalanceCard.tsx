@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {MemberResponse} from '../../../api';
-import {Amount, Button, ButtonRow, Card, Text} from '../../../components';
+import {Amount, Button, Card, Text} from '../../../components';
 import {useFittingFontSize} from '../../../components/money/useFittingFontSize';
 import {spacing, useTheme} from '../../../theme';
 import {formatMoney, parseApiAmount} from '../../../utils';
@@ -61,9 +61,10 @@ export function EmployeeBalanceCard({
         )}
       </View>
       {(canAssign || canTakeBack) && (
-        <ButtonRow>
+        <View style={styles.buttons}>
           {canAssign && (
             <Button
+              style={styles.button}
               label={t('cash:assign.action')}
               onPress={requirePlan(() =>
                 navigation.navigate('AssignCash', {memberId}),
@@ -72,12 +73,13 @@ export function EmployeeBalanceCard({
           )}
           {canTakeBack && (
             <Button
+              style={styles.button}
               variant="outline"
               label={t('cash:return.action')}
               onPress={() => navigation.navigate('ReturnCash', {memberId})}
             />
           )}
-        </ButtonRow>
+        </View>
       )}
     </Card>
   );
@@ -91,4 +93,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  // The buttons stack on a narrow screen, so that neither label wraps.
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  button: {minWidth: '45%', maxWidth: '100%', flexGrow: 1},
 });
