@@ -48,6 +48,7 @@ export function CalendarDay({date}: {date?: DateData}): ReactElement | null {
       style={[
         styles.day,
         getDayDetails && styles.detailedDay,
+        getDayDetails && dateString > maxDate && styles.futureDay,
         isSelected && styles.selected,
       ]}>
       <Text
@@ -84,6 +85,8 @@ const useStyles = makeStyles(({colors}) => ({
     justifyContent: 'flex-start',
     paddingTop: spacing.xs,
   },
+  // Weeks without figures leave room for the records below the grid.
+  futureDay: {minHeight: 32},
   selected: {backgroundColor: colors.primaryTint},
   line: {fontSize: 10, lineHeight: 14},
 }));

@@ -31,8 +31,8 @@ export const reports = {
     notSpentHint: 'Rejected and withdrawn expenses do not count as spent.',
   },
   empty: {
-    title: 'No expenses here',
-    range: 'Nothing was recorded for {{range}}.',
+    title: 'Nothing to show',
+    range: 'No expense was recorded for {{range}}.',
     filtered: 'No expense for {{range}} matches your filters.',
     thisMonth: 'See this month',
     lastMonth: 'See last month',

@@ -6,6 +6,7 @@ export const calendar: typeof english = {
   spent: 'खर्च {{amount}}',
   hasRecords: 'इस दिन कुछ दर्ज है',
   addExpense: '{{date}} का खर्च जोड़ें',
+  offline: 'इंटरनेट नहीं है। इन तारीखों को देखने के लिए इंटरनेट चालू करें।',
   empty: {
     title: 'इस दिन कुछ दर्ज नहीं है',
     admin: 'कैश और खर्च देखने के लिए रकम वाला दिन चुनें।',

@@ -33,7 +33,7 @@ export const reports: typeof english = {
     notSpentHint: 'नामंज़ूर और वापस लिए गए खर्च कुल खर्च में नहीं गिने जाते।',
   },
   empty: {
-    title: 'यहाँ कोई खर्च नहीं है',
+    title: 'दिखाने को कुछ नहीं है',
     range: '{{range}} में कोई खर्च दर्ज नहीं हुआ।',
     filtered: '{{range}} का कोई खर्च आपके फ़िल्टर से नहीं मिलता।',
     thisMonth: 'यह महीना देखें',

@@ -10,7 +10,6 @@ import {
   RowGroup,
   RowsSkeleton,
   SectionHeader,
-  StaleDataBanner,
 } from '../../components';
 import {TimelineRow} from '../../components/timeline';
 import {DraftRow} from '../../components/timeline/DraftRow';
@@ -26,8 +25,7 @@ export function CalendarScreen(): ReactElement {
   const [date, setDate] = useState(getToday);
   const totals = useLoadState(useGetCalendarQuery(getMonthRange(date)));
   const records = useDayRecords(date);
-  // The list explains its own failure, and its Retry reloads the totals too.
-  const isListFailing = records.isOffline || records.errorMessage !== undefined;
+  const isLoaded = records.isLoaded && totals.data !== undefined;
 
   const addAction = {
     label: t('common:actions.add'),
@@ -38,7 +36,11 @@ export function CalendarScreen(): ReactElement {
 
   return (
     <PagedList
-      query={records}
+      query={{
+        ...records,
+        errorMessage: records.errorMessage ?? totals.errorMessage,
+        offlineMessage: isLoaded ? undefined : t('offline'),
+      }}
       getKey={record => record.id}
       renderItem={record =>
         'type' in record ? (
@@ -50,7 +52,6 @@ export function CalendarScreen(): ReactElement {
       skeleton={<RowsSkeleton rowCount={2} />}
       header={
         <>
-          {!isListFailing && <StaleDataBanner query={totals} />}
           <MonthCard
             date={date}
             onDateChange={setDate}
@@ -63,13 +64,15 @@ export function CalendarScreen(): ReactElement {
         </>
       }
       empty={
-        <RowGroup>
-          <ListRow
-            leading={<IconAvatar icon="calendar-blank-outline" />}
-            title={t('empty.title')}
-            subtitle={t(`empty.${role}`)}
-          />
-        </RowGroup>
+        records.isLoaded && (
+          <RowGroup>
+            <ListRow
+              leading={<IconAvatar icon="calendar-blank-outline" />}
+              title={t('empty.title')}
+              subtitle={t(`empty.${role}`)}
+            />
+          </RowGroup>
+        )
       }
     />
   );

@@ -60,7 +60,7 @@ export function MonthCard({
         }}
       />
       <View style={styles.totals}>
-        {totals && <MonthTotals totals={totals} />}
+        {!!totals?.length && <MonthTotals totals={totals} />}
       </View>
     </Card>
   );

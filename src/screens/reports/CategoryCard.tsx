@@ -32,6 +32,7 @@ export function CategoryCard({
   const orderedTotals = REPORT_STATUSES.flatMap(status =>
     statusTotals.filter(group => group.status === status && group.count > 0),
   );
+  const isCrowded = orderedTotals.length > 3;
   return (
     <Card title={t('totals.byCategory')}>
       <View style={styles.chart}>
@@ -53,13 +54,13 @@ export function CategoryCard({
         </View>
       </View>
       <Divider />
-      <View style={styles.statuses}>
+      <View style={[styles.statuses, isCrowded && styles.spread]}>
         {orderedTotals.map(({status, total}) => (
           <TotalCell
             key={status}
             label={t(`common:status.${status}`)}
             amount={total}
-            minWidth={orderedTotals.length > 3 ? '24%' : '33%'}
+            minWidth={isCrowded ? 'auto' : '33%'}
             onPress={() => onPressStatus(status)}
           />
         ))}
@@ -82,8 +83,16 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     rowGap: spacing.sm,
   },
-  legend: {flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap'},
+  legend: {
+    marginRight: -spacing.md,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  spread: {justifyContent: 'space-between'},
   statuses: {
+    marginRight: -spacing.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
     marginVertical: -spacing.sm,

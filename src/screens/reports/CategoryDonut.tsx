@@ -17,7 +17,7 @@ import {CATEGORY_STYLES, useTheme} from '../../theme';
 import {formatMoney} from '../../utils';
 import type {ReportBreakdown} from './reportBreakdown';
 
-const DONUT_SIZE = 144;
+export const DONUT_SIZE = 144;
 const MAX_FONT_SCALE = 1.6;
 const MAX_FIGURE_FONT_SIZE = 17;
 /** The font size times the character count at which a figure fills the hole. */

@@ -24,6 +24,7 @@ import {
   createReportFilters,
   type ReportFilters,
 } from './reportFilters';
+import {ReportSkeleton} from './ReportSkeleton';
 import {ReportTotals} from './ReportTotals';
 import {useExport} from './useExport';
 
@@ -67,7 +68,7 @@ export function ReportsScreen(): ReactElement {
           onChange={site => updateFilters({site})}
         />
       </FilterBar>
-      <QueryState query={report}>
+      <QueryState query={report} skeleton={<ReportSkeleton />}>
         {data =>
           data.expense_count > 0 ? (
             <ReportTotals report={data} filters={filters} />

@@ -14,6 +14,7 @@ export function StatementRow({line, onPress}: StatementRowProps): ReactElement {
   const {t} = useTranslation('reports');
   return (
     <ListRow
+      testID="statement-row"
       title={line.member_name}
       subtitle={t('statement.givenAndSpent', {
         given: formatMoney(line.assigned_total),

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingRight: spacing.sm,
+    paddingRight: spacing.md,
   },
   label: {flexDirection: 'row', alignItems: 'center', gap: 6},
   marker: {width: 9, height: 9, borderRadius: radius.pill},

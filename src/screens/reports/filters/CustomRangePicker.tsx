@@ -2,11 +2,10 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Button, MonthCalendar, Text, Touchable} from '../../../components';
+import {MonthCalendar, Text, Touchable} from '../../../components';
 import {makeStyles, radius, sizes, spacing} from '../../../theme';
 import {
   formatFullDate,
-  getToday,
   type CalendarDate,
   type DateRange,
 } from '../../../utils';
@@ -15,24 +14,20 @@ import type {FilterProps} from './SheetFilter';
 const BOUNDS = ['from', 'to'] as const;
 
 export function CustomRangePicker({
-  value,
+  value: range,
   onChange,
 }: FilterProps<DateRange>): ReactElement {
   const {t} = useTranslation('reports');
   const styles = useStyles();
-  const [range, setRange] = useState({
-    from: value.from,
-    to: value.to < getToday() ? value.to : getToday(),
-  });
   const [activeBound, setActiveBound] = useState<keyof DateRange>('from');
   const [month, setMonth] = useState(range.from);
 
   function selectDate(date: CalendarDate): void {
     if (activeBound === 'to') {
-      setRange({...range, to: date});
+      onChange({...range, to: date});
       return;
     }
-    setRange({from: date, to: date > range.to ? date : range.to});
+    onChange({from: date, to: date > range.to ? date : range.to});
     setActiveBound('to');
   }
 
@@ -68,7 +63,6 @@ export function CustomRangePicker({
         selectedDate={range[activeBound]}
         onSelect={selectDate}
       />
-      <Button label={t('filters.apply')} onPress={() => onChange(range)} />
     </>
   );
 }

@@ -1,24 +1,31 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Text} from '../../../components';
+import {Sheet, Text} from '../../../components';
 import {EmployeeSearch} from '../../admin/EmployeeSearch';
 import {useEmployeeSearch} from '../../admin/useEmployeeSearch';
 import type {NamedRecord} from '../reportFilters';
 import {RecordOptions} from './RecordOptions';
-import {SheetFilter, type FilterProps} from './SheetFilter';
+import {
+  SheetFilter,
+  type FilterProps,
+  type FilterSheetProps,
+} from './SheetFilter';
 
 /** A shorter list fits the sheet without scrolling. */
 const MIN_SEARCHABLE_COUNT = 9;
 
-function EmployeeOptions(props: FilterProps<NamedRecord | null>): ReactElement {
+function EmployeeSheet({
+  sheet,
+  ...props
+}: FilterSheetProps<NamedRecord | null>): ReactElement {
   const {t} = useTranslation('reports');
   const [searchText, setSearchText] = useState('');
   const employees = useEmployeeSearch(searchText);
   const isSearching = searchText !== '';
   const isLongList = (employees.data?.length ?? 0) >= MIN_SEARCHABLE_COUNT;
   return (
-    <>
+    <Sheet {...sheet}>
       {(isSearching || isLongList) && (
         <EmployeeSearch value={searchText} onChange={setSearchText} />
       )}
@@ -30,7 +37,7 @@ function EmployeeOptions(props: FilterProps<NamedRecord | null>): ReactElement {
       {isSearching && employees.data?.length === 0 && (
         <Text color="textSecondary">{t('filters.noMatches')}</Text>
       )}
-    </>
+    </Sheet>
   );
 }
 
@@ -43,8 +50,9 @@ export function EmployeeFilter({
     <SheetFilter
       name={t('common:role.employee')}
       label={value?.name ?? t('filters.everyone')}
-      onChange={onChange}>
-      {applyValue => <EmployeeOptions value={value} onChange={applyValue} />}
-    </SheetFilter>
+      value={value}
+      onChange={onChange}
+      renderSheet={sheetProps => <EmployeeSheet {...sheetProps} />}
+    />
   );
 }

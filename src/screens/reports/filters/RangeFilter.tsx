@@ -2,31 +2,34 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {MonthPicker, OptionRow} from '../../../components';
-import {formatDateRange, getMonthRange, type DateRange} from '../../../utils';
+import {Button, MonthPicker, OptionRow, Sheet} from '../../../components';
+import {
+  formatDateRange,
+  getMonthRange,
+  getToday,
+  type DateRange,
+} from '../../../utils';
 import {CustomRangePicker} from './CustomRangePicker';
 import {classifyRange, getPresetRange, RANGE_PRESETS} from './rangePresets';
-import {SheetFilter, type FilterProps} from './SheetFilter';
+import {
+  SheetFilter,
+  type FilterProps,
+  type FilterSheetProps,
+} from './SheetFilter';
 
 const PICKERS = ['anyMonth', 'custom'] as const;
 
-/** The pickers replace the options in one sheet, because iOS shows one modal at a time. */
-function RangeOptions({value, onChange}: FilterProps<DateRange>): ReactElement {
-  const {t} = useTranslation('reports');
-  const [openPicker, setOpenPicker] = useState<(typeof PICKERS)[number]>();
-  const selectedOption = classifyRange(value);
+type Picker = (typeof PICKERS)[number];
 
-  if (openPicker === 'anyMonth') {
-    return (
-      <MonthPicker
-        value={value.from}
-        onSelect={month => onChange(getMonthRange(month))}
-      />
-    );
-  }
-  if (openPicker === 'custom') {
-    return <CustomRangePicker value={value} onChange={onChange} />;
-  }
+function RangeOptions({
+  value,
+  onChange,
+  onOpenPicker,
+}: FilterProps<DateRange> & {
+  onOpenPicker: (picker: Picker) => void;
+}): ReactElement {
+  const {t} = useTranslation('reports');
+  const selectedOption = classifyRange(value);
   return (
     <View>
       {RANGE_PRESETS.map(preset => (
@@ -48,24 +51,64 @@ function RangeOptions({value, onChange}: FilterProps<DateRange>): ReactElement {
             picker === selectedOption ? formatDateRange(value) : undefined
           }
           isSelected={picker === selectedOption}
-          onPress={() => setOpenPicker(picker)}
+          onPress={() => onOpenPicker(picker)}
         />
       ))}
     </View>
   );
 }
 
-export function RangeFilter({
+/** A picker replaces the options within the sheet, because iOS shows one modal at a time. */
+function RangeSheet({
+  sheet,
   value,
   onChange,
-}: FilterProps<DateRange>): ReactElement {
+}: FilterSheetProps<DateRange>): ReactElement {
+  const {t} = useTranslation('reports');
+  const [picker, setPicker] = useState<Picker>();
+  const [customRange, setCustomRange] = useState({
+    from: value.from,
+    to: value.to < getToday() ? value.to : getToday(),
+  });
+  return (
+    <Sheet
+      {...sheet}
+      footer={
+        picker === 'custom' && (
+          <Button
+            label={t('filters.apply')}
+            onPress={() => onChange(customRange)}
+          />
+        )
+      }>
+      {picker === undefined && (
+        <RangeOptions
+          value={value}
+          onChange={onChange}
+          onOpenPicker={setPicker}
+        />
+      )}
+      {picker === 'anyMonth' && (
+        <MonthPicker
+          value={value.from}
+          onSelect={month => onChange(getMonthRange(month))}
+        />
+      )}
+      {picker === 'custom' && (
+        <CustomRangePicker value={customRange} onChange={setCustomRange} />
+      )}
+    </Sheet>
+  );
+}
+
+export function RangeFilter(props: FilterProps<DateRange>): ReactElement {
   const {t} = useTranslation('reports');
   return (
     <SheetFilter
+      {...props}
       name={t('range.name')}
-      label={formatDateRange(value)}
-      onChange={onChange}>
-      {applyValue => <RangeOptions value={value} onChange={applyValue} />}
-    </SheetFilter>
+      label={formatDateRange(props.value)}
+      renderSheet={sheetProps => <RangeSheet {...sheetProps} />}
+    />
   );
 }

@@ -1,31 +1,37 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {useState, type ReactElement} from 'react';
 
-import {FilterPill, Sheet} from '../../../components';
+import {FilterPill, type SheetControlProps} from '../../../components';
 
 export interface FilterProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
 }
 
-interface SheetFilterProps<Value> extends Pick<FilterProps<Value>, 'onChange'> {
+/** `onChange` also closes the sheet. */
+export interface FilterSheetProps<Value> extends FilterProps<Value> {
+  sheet: SheetControlProps & {title: string};
+}
+
+interface SheetFilterProps<Value> extends FilterProps<Value> {
   name: string;
   label: string;
-  /** Mounts with the sheet, so its state starts afresh each time. */
-  children: (applyValue: (value: Value) => void) => ReactNode;
+  /** Rendered only while open, so that the sheet's state resets each time. */
+  renderSheet: (props: FilterSheetProps<Value>) => ReactElement;
 }
 
 /** A filter pill and the sheet that it opens. */
 export function SheetFilter<Value>({
   name,
   label,
+  value,
   onChange,
-  children,
+  renderSheet,
 }: SheetFilterProps<Value>): ReactElement {
   const [isVisible, setIsVisible] = useState(false);
 
-  function applyValue(value: Value): void {
+  function applyValue(newValue: Value): void {
     setIsVisible(false);
-    onChange(value);
+    onChange(newValue);
   }
 
   return (
@@ -35,12 +41,12 @@ export function SheetFilter<Value>({
         label={label}
         onPress={() => setIsVisible(true)}
       />
-      <Sheet
-        title={name}
-        isVisible={isVisible}
-        onClose={() => setIsVisible(false)}>
-        {children(applyValue)}
-      </Sheet>
+      {isVisible &&
+        renderSheet({
+          value,
+          onChange: applyValue,
+          sheet: {title: name, isVisible, onClose: () => setIsVisible(false)},
+        })}
     </>
   );
 }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useSitesInfiniteQuery} from '../../../api';
+import {Sheet} from '../../../components';
 import {usePagedLoadState} from '../../../hooks';
 import type {NamedRecord} from '../reportFilters';
 import {RecordOptions} from './RecordOptions';
@@ -21,15 +22,17 @@ export function SiteFilter({
     <SheetFilter
       name={t('common:fields.site')}
       label={value?.name ?? t('filters.allSites')}
-      onChange={onChange}>
-      {applyValue => (
-        <RecordOptions
-          query={sites}
-          allLabel={t('filters.allSites')}
-          value={value}
-          onChange={applyValue}
-        />
+      value={value}
+      onChange={onChange}
+      renderSheet={({sheet, ...props}) => (
+        <Sheet {...sheet}>
+          <RecordOptions
+            {...props}
+            query={sites}
+            allLabel={t('filters.allSites')}
+          />
+        </Sheet>
       )}
-    </SheetFilter>
+    />
   );
 }

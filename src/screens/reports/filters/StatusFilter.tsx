@@ -3,14 +3,19 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {ExpenseStatus} from '../../../api';
-import {Button, FieldError, OptionRow} from '../../../components';
+import {Button, FieldError, OptionRow, Sheet} from '../../../components';
 import {hasAllStatuses, REPORT_STATUSES} from '../reportFilters';
-import {SheetFilter, type FilterProps} from './SheetFilter';
+import {
+  SheetFilter,
+  type FilterProps,
+  type FilterSheetProps,
+} from './SheetFilter';
 
-function StatusOptions({
+function StatusSheet({
+  sheet,
   value,
   onChange,
-}: FilterProps<ExpenseStatus[]>): ReactElement {
+}: FilterSheetProps<ExpenseStatus[]>): ReactElement {
   const {t} = useTranslation(['reports', 'common']);
   const [statuses, setStatuses] = useState(value);
   const [hasTriedToApply, setHasTriedToApply] = useState(false);
@@ -27,7 +32,21 @@ function StatusOptions({
   }
 
   return (
-    <>
+    <Sheet
+      {...sheet}
+      footer={
+        <>
+          {isEmpty && hasTriedToApply && (
+            <FieldError message={t('filters.statusRequired')} />
+          )}
+          <Button
+            label={t('filters.apply')}
+            onPress={() =>
+              isEmpty ? setHasTriedToApply(true) : onChange(statuses)
+            }
+          />
+        </>
+      }>
       <View>
         <OptionRow
           role="checkbox"
@@ -47,30 +66,23 @@ function StatusOptions({
           />
         ))}
       </View>
-      {isEmpty && hasTriedToApply && (
-        <FieldError message={t('filters.statusRequired')} />
-      )}
-      <Button
-        label={t('filters.apply')}
-        onPress={() =>
-          isEmpty ? setHasTriedToApply(true) : onChange(statuses)
-        }
-      />
-    </>
+    </Sheet>
   );
 }
 
-export function StatusFilter({
-  value,
-  onChange,
-}: FilterProps<ExpenseStatus[]>): ReactElement {
+export function StatusFilter(
+  props: FilterProps<ExpenseStatus[]>,
+): ReactElement {
   const {t} = useTranslation(['reports', 'common']);
-  const label = hasAllStatuses(value)
+  const label = hasAllStatuses(props.value)
     ? t('filters.allStatuses')
-    : value.map(status => t(`common:status.${status}`)).join(', ');
+    : props.value.map(status => t(`common:status.${status}`)).join(', ');
   return (
-    <SheetFilter name={t('filters.status')} label={label} onChange={onChange}>
-      {applyValue => <StatusOptions value={value} onChange={applyValue} />}
-    </SheetFilter>
+    <SheetFilter
+      {...props}
+      name={t('filters.status')}
+      label={label}
+      renderSheet={sheetProps => <StatusSheet {...sheetProps} />}
+    />
   );
 }
