@@ -73,6 +73,17 @@ function parseRequest(config: InternalAxiosRequestConfig): RecordedRequest {
   };
 }
 
+/** Serializes JSON, because Redux freezes what it stores. */
+function encodeBody(body: unknown, {responseType}: InternalAxiosRequestConfig) {
+  if (body instanceof ArrayBuffer) {
+    return body;
+  }
+  const json = JSON.stringify(body);
+  return responseType === 'arraybuffer'
+    ? Uint8Array.from(Buffer.from(json)).buffer
+    : json;
+}
+
 function settleReply(config: InternalAxiosRequestConfig, reply: unknown) {
   if (config.signal?.aborted) {
     throw new CanceledError();
@@ -87,8 +98,7 @@ function settleReply(config: InternalAxiosRequestConfig, reply: unknown) {
     statusText: '',
     headers: {},
     config,
-    // Serialized, because Redux freezes what it stores.
-    data: body instanceof ArrayBuffer ? body : JSON.stringify(body),
+    data: encodeBody(body, config),
   };
   if (config.validateStatus?.(status) === false) {
     const code = AxiosError.ERR_BAD_RESPONSE;

@@ -178,7 +178,8 @@ scene('reports/statement-employees', async context => {
 
 scene('reports/statement-own', async ({page, business, openApp, t}) => {
   await openApp(business.owedEmployee);
-  await page.getByRole('button', {name: t('reports:statement.link')}).click();
+  await page.getByRole('tab', {name: t('navigation:tabs.Calendar')}).click();
+  await getLabelledButton(page, t('reports:statement.link')).click();
   await expect(page.getByTestId('statement-closing')).toBeVisible();
 });
 

@@ -1,12 +1,14 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {DailyTotal} from '../../api';
-import {Card, MonthCalendar, Text} from '../../components';
+import {Card, Divider, MonthCalendar, Text, TextLink} from '../../components';
 import {spacing} from '../../theme';
 import {
   formatMoney,
+  formatMonth,
   getMonthRange,
   getToday,
   sumAmounts,
@@ -43,6 +45,8 @@ export function MonthCard({
   onDateChange,
   totals,
 }: MonthCardProps): ReactElement {
+  const {t} = useTranslation('reports');
+  const {navigate} = useNavigation();
   return (
     <Card style={styles.card}>
       <MonthCalendar
@@ -59,20 +63,34 @@ export function MonthCard({
           return total && getDayDetails(total);
         }}
       />
-      <View style={styles.totals}>
-        {!!totals?.length && <MonthTotals totals={totals} />}
+      <Divider style={styles.divider} />
+      <View style={styles.footer}>
+        <View style={styles.totals}>
+          {!!totals?.length && <MonthTotals totals={totals} />}
+        </View>
+        <TextLink
+          label={t('statement.link')}
+          accessibilityLabel={`${t('statement.link')}, ${formatMonth(date)}`}
+          onPress={() => navigate('Statement', getMonthRange(date))}
+        />
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {padding: spacing.sm, paddingTop: 0, gap: spacing.xs},
+  card: {paddingHorizontal: spacing.sm, paddingVertical: 0, gap: 0},
+  divider: {marginTop: spacing.xs, marginHorizontal: spacing.sm},
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.sm,
+  },
   totals: {
-    minHeight: spacing.xl,
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.lg,
+    columnGap: spacing.md,
   },
 });

@@ -114,6 +114,18 @@ test('starts an expense on the selected day', async () => {
   });
 });
 
+test('opens the statement of the visible month', async () => {
+  await renderCalendar({role: 'employee'});
+  await pressButton('Previous month');
+
+  await pressButton(/^Statement, /);
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'Statement',
+    params: LAST_MONTH,
+  });
+});
+
 test('says that a day is empty', async () => {
   await renderCalendar();
 
