@@ -4,6 +4,7 @@ import type {FieldValues, Path, UseFormReturn} from 'react-hook-form';
 
 import {applyFieldErrors, getErrorMessage, toApiError} from '../api';
 import {useDiscardGuard, useToast} from '../components';
+import {useSession} from './useSession';
 
 interface FormSubmitOptions<Values extends FieldValues> {
   form: UseFormReturn<Values>;
@@ -30,6 +31,7 @@ export function useFormSubmit<Values extends FieldValues>({
   save,
 }: FormSubmitOptions<Values>): FormSubmit {
   const navigation = useNavigation();
+  const planStatus = useSession().membership?.organization.plan_status;
   const showToast = useToast();
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const [failure, setFailure] = useState<{code: string; message?: string}>();
@@ -54,7 +56,8 @@ export function useFormSubmit<Values extends FieldValues>({
         code,
         message: isInline ? undefined : getErrorMessage(error),
       });
-      if (code === 'plan_expired') {
+      // The navigator opens Subscribe itself when it first learns of the expiry.
+      if (code === 'plan_expired' && planStatus === 'expired') {
         navigation.navigate('Subscribe');
       }
     }

@@ -176,7 +176,7 @@ test('the last admin who has joined cannot be deactivated', async ({
   const page = await openApp(admin);
   await openAdmins(page);
 
-  await page.getByRole('button', {name: /You · /}).click();
+  await page.getByText('You', {exact: true}).click();
 
   await expect(getButton(page, 'Deactivate')).toBeDisabled();
 });

@@ -190,7 +190,7 @@ for (const name of ['list', 'detail', 'add']) {
     await page
       .getByRole('button', {name: t('navigation:titles.Admins')})
       .click();
-    const ownRow = page.getByText(`${t('members:status.you')} · `);
+    const ownRow = page.getByText(t('members:status.you'), {exact: true});
     await expect(ownRow).toBeVisible();
     if (name === 'detail') {
       await ownRow.click();

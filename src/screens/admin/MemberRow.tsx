@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import type {MemberResponse} from '../../api';
 import {Amount, Avatar, ListRow} from '../../components';
 import {useMembership} from '../../hooks';
-import {joinDetails} from '../../utils';
 import {MemberBadge} from './MemberBadge';
 import {describeEmployee, getMemberName} from './memberText';
 
@@ -19,14 +18,11 @@ export const MemberRow = memo(function MemberRowContent({
   const isSelf = useMembership().id === member.id;
   const isEmployee = member.role === 'employee';
   const name = getMemberName(member);
+  const adminSubtitle = isSelf ? t('status.you') : (member.email ?? undefined);
   return (
     <ListRow
       title={name}
-      subtitle={
-        isEmployee
-          ? describeEmployee(member)
-          : joinDetails(isSelf && t('status.you'), member.email)
-      }
+      subtitle={isEmployee ? describeEmployee(member) : adminSubtitle}
       leading={
         <Avatar name={name} tone={member.active ? 'primary' : 'neutral'} />
       }

@@ -8,7 +8,7 @@ import {
 } from '../../api';
 import {useLoadState} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
-import {formatMoney, parseApiAmount} from '../../utils';
+import {formatMoney, MAX_AMOUNT, parseApiAmount} from '../../utils';
 import {FormPlaceholder} from './FormPlaceholder';
 import {TransferForm} from './TransferForm';
 
@@ -26,6 +26,10 @@ export function ReturnCashScreen({
   }
   const {name} = member;
   const balance = parseApiAmount(member.balance);
+  const wholeBalanceOption =
+    balance > 0 && balance <= MAX_AMOUNT
+      ? {value: balance, label: t('return.all', {amount: formatMoney(balance)})}
+      : undefined;
 
   // The server enforces the balance limit. A check here would block the retry of a return that is already stored.
   async function returnCash(body: CashReturnCreate): Promise<string> {
@@ -37,16 +41,7 @@ export function ReturnCashScreen({
     <TransferForm
       direction="return"
       member={member}
-      quickAmounts={
-        balance > 0
-          ? [
-              {
-                value: balance,
-                label: t('return.all', {amount: formatMoney(balance)}),
-              },
-            ]
-          : []
-      }
+      quickAmounts={wholeBalanceOption && [wholeBalanceOption]}
       onSave={returnCash}
     />
   );

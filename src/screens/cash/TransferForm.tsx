@@ -116,18 +116,16 @@ export function TransferForm({
         hintColor={amount && resultingBalance < 0 ? 'danger' : 'textSecondary'}
         autoFocus={!initialAmount}
       />
-      {quickAmounts?.length !== 0 && (
-        <QuickAmounts
-          options={quickAmounts}
-          value={amount}
-          onSelect={text =>
-            form.setValue('amount', text, {
-              shouldDirty: true,
-              shouldValidate: true,
-            })
-          }
-        />
-      )}
+      <QuickAmounts
+        options={quickAmounts}
+        value={amount}
+        onSelect={text =>
+          form.setValue('amount', text, {
+            shouldDirty: true,
+            shouldValidate: true,
+          })
+        }
+      />
       <RowGroup>
         <DateField
           control={control}

@@ -2,10 +2,13 @@ import {screen, userEvent} from '@testing-library/react-native';
 
 import {getToday} from '../../../src/utils';
 import {
+  buildAccount,
+  buildAdminMembership,
   buildCashAssignment,
   buildCashAssignmentDetail,
   buildCashRequest,
   buildMemberDetail,
+  buildOrganization,
   EMPLOYEE_ID,
 } from '../../factories';
 import {createDeferredReply, createErrorReply, TIMEOUT} from '../../fakes';
@@ -120,15 +123,21 @@ describe('Assign Cash', () => {
     await waitForRoute('CashDetail');
   });
 
-  test('an expired plan opens Subscribe and keeps the form', async () => {
+  test('each attempt on an expired plan opens Subscribe and keeps the form', async () => {
     const {api} = await renderForm('AssignCash', '700');
+    const organization = buildOrganization({plan_status: 'expired'});
+    api.on(
+      'GET /me',
+      buildAccount({memberships: [buildAdminMembership({organization})]}),
+    );
     api.on(ASSIGN_ROUTE, createErrorReply(402, 'plan_expired'));
     await pressButton('Assign ₹700');
     await waitForRoute('Subscribe');
-
     await goBack();
 
-    expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('700');
+    await pressButton('Assign ₹700');
+
+    await waitForRoute('Subscribe');
   });
 
   test('an open request is fulfilled by the assignment', async () => {

@@ -36,7 +36,7 @@ export function EmployeeBalanceCard({
 
   return (
     <Card>
-      <View accessible>
+      <View accessible style={styles.summary}>
         <Text variant="caption" color="textSecondary">
           {t('detail.balance')}
         </Text>
@@ -86,6 +86,7 @@ export function EmployeeBalanceCard({
 }
 
 const styles = StyleSheet.create({
+  summary: {gap: 2},
   figure: {
     flexDirection: 'row',
     flexWrap: 'wrap',
