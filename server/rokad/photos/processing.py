@@ -2,6 +2,7 @@
 
 import asyncio
 import hashlib
+import re
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
@@ -13,6 +14,9 @@ from rokad.photos.errors import UnsupportedPhotoError
 
 JPEG_SIGNATURE = b"\xff\xd8\xff"
 MAX_PIXEL_COUNT = 50_000_000
+# Encoders write about 10 scans. Each is a pass over the whole image, and may be a few bytes long.
+MAX_SCAN_COUNT = 100
+SCAN_HEADER = re.compile(rb"\xff\xda\x00(?:\x08\x01|\x0a\x02|\x0c\x03|\x0e\x04)")
 MAX_LONG_EDGE = 1600
 # Thumbnails are shown cropped to a square, so the short edge decides how sharp they look.
 THUMBNAIL_SHORT_EDGE = 240
@@ -42,6 +46,10 @@ async def process_photo(upload: bytes) -> ProcessedPhoto:
 
 
 def _convert_jpeg(upload: bytes) -> ProcessedPhoto:
+    if sum(1 for _ in SCAN_HEADER.finditer(upload)) > MAX_SCAN_COUNT:
+        raise InvalidFieldError(
+            "file", "invalid_photo", f"The JPEG file exceeds the limit of {MAX_SCAN_COUNT} scans"
+        )
     try:
         image = _decode_upright_image(upload)
     except Image.DecompressionBombError as error:

@@ -1,5 +1,4 @@
 import os
-import struct
 from io import BytesIO
 
 import pytest
@@ -7,7 +6,7 @@ from PIL import ExifTags, Image
 
 from rokad.photos.models import ReceiptPhoto
 from tests.support.clients import get_error, get_field_errors
-from tests.support.images import make_jpeg
+from tests.support.images import make_jpeg, make_jpeg_declaring_size
 from tests.support.money import post_draft, post_photo, prepare_draft, read_json
 
 Transpose = Image.Transpose
@@ -28,12 +27,6 @@ def encode_image(image, image_format="JPEG", **options):
     buffer = BytesIO()
     image.save(buffer, image_format, **options)
     return buffer.getvalue()
-
-
-def make_jpeg_declaring_size(width, height):
-    return make_jpeg(64, 48).replace(
-        b"\x08" + struct.pack(">HH", 48, 64), b"\x08" + struct.pack(">HH", height, width), 1
-    )
 
 
 @pytest.fixture
@@ -149,3 +142,13 @@ def test_file_may_have_at_most_10_mb(post_content, excess_bytes, expected_status
     content = make_jpeg().ljust(10 * 2**20 + excess_bytes, b"\x00")
 
     assert post_content(content).status_code == expected_status
+
+
+def test_progressive_jpeg_with_too_many_scans_is_refused(employee):
+    content = make_jpeg(progressive=True)
+    last_scan = content[content.rindex(b"\xff\xda") : -2]
+    expense_id = read_json(post_draft(employee))["id"]
+
+    response = post_photo(employee, expense_id, content[:-2] + last_scan * 100 + content[-2:])
+
+    assert get_field_errors(response) == {"file": "invalid_photo"}

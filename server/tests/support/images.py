@@ -1,4 +1,5 @@
 import os
+import struct
 from io import BytesIO
 
 from PIL import Image
@@ -10,3 +11,9 @@ def make_jpeg(width=64, height=48, **save_options):
     buffer = BytesIO()
     image.resize((width, height), Image.Resampling.NEAREST).save(buffer, "JPEG", **save_options)
     return buffer.getvalue()
+
+
+def make_jpeg_declaring_size(width, height):
+    return make_jpeg(64, 48).replace(
+        b"\x08" + struct.pack(">HH", 48, 64), b"\x08" + struct.pack(">HH", height, width), 1
+    )
