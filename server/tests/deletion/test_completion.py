@@ -149,6 +149,20 @@ def test_no_table_keeps_a_departed_admins_data(
     assert search_tables(db, partner.name, partner.email, partner.account_id, *texts) == []
 
 
+def test_no_alert_keeps_the_name_of_a_deleted_admin(
+    db, factory, organization, admin, employee, complete
+):
+    account = factory.create_account()
+    partner = factory.create_admin(organization, account=account, name="Priya Mehta")
+    cash_request = factory.create_cash_request(employee)
+    partner.post(f"/cash-requests/{cash_request.id}/decline").raise_for_status()
+    admin.delete(f"/members/{partner.id}").raise_for_status()
+
+    complete(post_deletion_request(account))
+
+    assert search_tables(db, partner.name, partner.email) == []
+
+
 def test_invite_of_a_member_who_joined_later_is_removed(db, factory, organization, admin, complete):
     account = factory.create_account()
     member = factory.create_invited_member(organization, email=account.email)

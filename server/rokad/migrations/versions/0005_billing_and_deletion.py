@@ -50,11 +50,25 @@ CREATE POLICY read ON deletion_request FOR SELECT
 CREATE POLICY cancel ON deletion_request FOR DELETE USING ((SELECT is_admin()) AND status = 'open');
 """
 
+# An admin who has only declined cash requests has no records, and can be deleted. No later erasure
+# would find their name in those alerts.
+ALERT_CLEANUP = """
+CREATE FUNCTION delete_sent_notifications() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    DELETE FROM notification WHERE org_id = OLD.org_id AND actor_member_id = OLD.id;
+    RETURN NULL;
+END $$;
+CREATE TRIGGER delete_sent_notifications AFTER DELETE ON member
+    FOR EACH ROW WHEN (OLD.role = 'admin') EXECUTE FUNCTION delete_sent_notifications();
+"""
+
 
 def upgrade() -> None:
-    op.execute(TABLES)
-    op.execute(POLICIES)
+    for statements in (TABLES, POLICIES, ALERT_CLEANUP):
+        op.execute(statements)
 
 
 def downgrade() -> None:
+    op.execute("DROP FUNCTION delete_sent_notifications CASCADE")
     op.execute("DROP TABLE deletion_request, subscription")
