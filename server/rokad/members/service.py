@@ -6,6 +6,7 @@ from psycopg.errors import ForeignKeyViolation
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, delete, func, select
 
+from rokad.auth.errors import MemberInactiveError
 from rokad.auth.permissions import require_plan
 from rokad.core.context import TenantContext
 from rokad.core.enums import DeletionStatus
@@ -33,7 +34,7 @@ MAX_MEMBERS = 1000
 async def create_member(context: TenantContext, body: MemberCreate) -> None:
     session, org_id = context.session, context.actor.org_id
     fields = body.model_dump()
-    await lock_member_list(session, org_id)
+    await _lock_member_list_as_admin(context)
     stored_member = await session.get(Member, body.id)
     if stored_member is not None:
         if stored_member.model_dump(include=set(fields)) != fields:
@@ -52,7 +53,7 @@ async def create_member(context: TenantContext, body: MemberCreate) -> None:
 
 
 async def update_member(context: TenantContext, member_id: UUID, body: MemberUpdate) -> None:
-    await lock_member_list(context.session, context.actor.org_id)
+    await _lock_member_list_as_admin(context)
     member = await lock_member(context, member_id)
     member.sqlmodel_update(body.model_dump(include={"name"}, exclude_none=True))
     member.sqlmodel_update(body.model_dump(include={"phone", "threshold"}, exclude_unset=True))
@@ -66,7 +67,7 @@ async def update_member(context: TenantContext, member_id: UUID, body: MemberUpd
 
 
 async def delete_member(context: TenantContext, member_id: UUID) -> None:
-    await lock_member_list(context.session, context.actor.org_id)
+    await _lock_member_list_as_admin(context)
     member = await lock_member(context, member_id)
     await _reject_last_admin(context, member)
     await context.session.delete(member)
@@ -86,6 +87,17 @@ async def resend_invite(context: TenantContext, member_id: UUID) -> None:
     if not member.active or member.email is None:
         raise MemberDeactivatedError
     await queue_invite(context, member.id, member.email)
+
+
+async def _lock_member_list_as_admin(context: TenantContext) -> None:
+    """An admin who was removed while waiting for the lock could otherwise restore their access."""
+    session, actor = context.session, context.actor
+    await lock_member_list(session, actor.org_id)
+    statement = select(Member.active).filter_by(
+        id=actor.member_id, user_id=actor.identity.account_id
+    )
+    if not await session.scalar(statement):
+        raise MemberInactiveError
 
 
 async def _reactivate_member(context: TenantContext, member: Member) -> None:

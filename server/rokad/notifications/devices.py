@@ -5,6 +5,8 @@ from uuid import uuid4
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import and_, col, delete, or_
 
+from rokad.auth.errors import InvalidSessionError
+from rokad.auth.models import AccountSession
 from rokad.core.context import Actor
 from rokad.core.owner_session import open_owner_session
 from rokad.core.runtime import Runtime
@@ -34,5 +36,8 @@ async def register_device(runtime: Runtime, actor: Actor, device: DeviceRegistra
         )
     )
     async with open_owner_session(runtime.database) as session:
+        # A sign-out may have ended the session since the request was authenticated.
+        if not await session.get(AccountSession, session_id, with_for_update={"key_share": True}):
+            raise InvalidSessionError
         await session.exec(delete(DeviceToken).where(is_stale))
         await session.exec(upsert)

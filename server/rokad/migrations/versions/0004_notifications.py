@@ -91,6 +91,8 @@ BEGIN
     JOIN member AS recipient ON recipient.org_id = subject.org_id AND recipient.active
     WHERE subject.id = subject_id
         AND ((to_subject AND recipient.id = subject_id) OR (to_admins AND recipient.role = 'admin'))
+    -- Skips a recipient who is being deleted, whose foreign key would fail the whole write.
+    FOR KEY SHARE OF recipient
     RETURNING *;
 END $$;
 REVOKE ALL ON FUNCTION create_notifications FROM PUBLIC;
