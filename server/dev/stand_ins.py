@@ -73,7 +73,7 @@ class RecordingJobQueue:
 
     enqueued: list[JobName] = field(default_factory=list)
 
-    async def enqueue(self, job_name: JobName, delay: dt.timedelta = dt.timedelta()) -> None:
+    async def enqueue(self, job_name: JobName) -> None:
         self.enqueued.append(job_name)
 
     async def close(self) -> None:
@@ -88,8 +88,8 @@ class InProcessJobQueue:
     def __init__(self) -> None:
         self._tasks: set[asyncio.Task[None]] = set()
 
-    async def enqueue(self, job_name: JobName, delay: dt.timedelta = dt.timedelta()) -> None:
-        task = asyncio.create_task(self._run_job(job_name, delay))
+    async def enqueue(self, job_name: JobName) -> None:
+        task = asyncio.create_task(self._run_job(job_name))
         self._tasks.add(task)
         task.add_done_callback(self._tasks.discard)
 
@@ -98,8 +98,7 @@ class InProcessJobQueue:
             task.cancel()
         await asyncio.gather(*self._tasks, return_exceptions=True)
 
-    async def _run_job(self, job_name: JobName, delay: dt.timedelta) -> None:
-        await asyncio.sleep(delay.total_seconds())
+    async def _run_job(self, job_name: JobName) -> None:
         try:
             await JOB_FUNCTIONS[job_name](self.runtime)
         except Exception:

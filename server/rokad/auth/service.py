@@ -10,6 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from rokad.auth.codes import consume_code
 from rokad.auth.models import Account, AccountSession
+from rokad.auth.permissions import can_read
 from rokad.auth.schemas import AccountResponse, CodeVerification, MembershipResponse
 from rokad.auth.sessions import encode_token
 from rokad.core.context import Identity
@@ -96,7 +97,7 @@ async def get_account(runtime: Runtime, identity: Identity) -> AccountResponse:
                 id=member.id,
                 name=member.name,
                 role=member.role,
-                active=_has_access(member, organization),
+                active=can_read(member.id, organization.closing_member_id, is_active=member.active),
                 email_alerts=member.email_alerts,
                 is_last_admin=is_last_admin,
                 organization=build_organization_response(organization, now),
@@ -105,10 +106,3 @@ async def get_account(runtime: Runtime, identity: Identity) -> AccountResponse:
             for member, organization, is_last_admin in memberships
         ],
     )
-
-
-def _has_access(member: Member, organization: Organization) -> bool:
-    """A closing business admits only the admin who is closing it."""
-    if organization.closing_member_id is not None:
-        return member.id == organization.closing_member_id
-    return member.active

@@ -5,7 +5,6 @@ sooner than its schedule, so a Redis outage delays work and loses none.
 """
 
 import asyncio
-from datetime import timedelta
 from enum import StrEnum
 from typing import Protocol
 
@@ -24,7 +23,7 @@ class JobName(StrEnum):
 
 
 class JobQueue(Protocol):
-    async def enqueue(self, job_name: JobName, delay: timedelta = timedelta()) -> None: ...
+    async def enqueue(self, job_name: JobName) -> None: ...
 
     async def close(self) -> None: ...
 
@@ -34,9 +33,9 @@ class ArqJobQueue:
         # Unlike `arq.create_pool`, this connects on first use, so the API starts without Redis.
         self._redis = ArqRedis(ConnectionPool.from_url(redis_url))
 
-    async def enqueue(self, job_name: JobName, delay: timedelta = timedelta()) -> None:
+    async def enqueue(self, job_name: JobName) -> None:
         async with asyncio.timeout(ENQUEUE_TIMEOUT_SECONDS):
-            await self._redis.enqueue_job(job_name.value, _defer_by=delay)
+            await self._redis.enqueue_job(job_name.value)
 
     async def close(self) -> None:
         await self._redis.aclose(close_connection_pool=True)
