@@ -18,6 +18,7 @@ from rokad.core.errors import (
     NotFoundError,
     ServiceUnavailableError,
 )
+from rokad.core.request_logging import request_id_variable
 from rokad.core.schemas import ErrorResponse, FieldError
 from rokad.gateways.blob_store import BlobStoreError
 
@@ -66,7 +67,8 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, error: Exception) -> Response:
-        return build_error_response(InternalError())
+        # Starlette calls this handler outside the middleware that adds the header.
+        return build_error_response(InternalError(), {"X-Request-Id": request_id_variable.get()})
 
 
 def _format_location(location: tuple[str | int, ...]) -> str:

@@ -13,6 +13,13 @@ logger = logging.getLogger("rokad.request")
 request_id_variable: ContextVar[str] = ContextVar("request_id", default="-")
 
 
+def assign_request_id() -> str:
+    """Gives the current task's log lines a new id. A socket and a job run get one as well."""
+    request_id = secrets.token_hex(8)
+    request_id_variable.set(request_id)
+    return request_id
+
+
 def _add_request_id(record: logging.LogRecord) -> bool:
     record.request_id = request_id_variable.get()
     return True
@@ -51,12 +58,11 @@ class RequestLoggingMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        request_id = assign_request_id()
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
 
-        request_id = secrets.token_hex(8)
-        request_id_variable.set(request_id)
         start_time = time.perf_counter()
         status_code = 500
 

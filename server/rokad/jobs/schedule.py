@@ -7,6 +7,7 @@ from typing import Any
 from arq import Retry, cron
 from arq.cron import CronJob
 
+from rokad.core.request_logging import assign_request_id
 from rokad.gateways.job_queue import JobName
 from rokad.jobs.registry import JOB_FUNCTIONS
 
@@ -22,6 +23,7 @@ def create_cron_job(job_name: JobName, **schedule: Any) -> CronJob:
     """The job can also be enqueued by `job_name`, to run ahead of its schedule."""
 
     async def run_job(ctx: dict[Any, Any], *args: Any, **kwargs: Any) -> None:
+        assign_request_id()
         try:
             await JOB_FUNCTIONS[job_name](ctx["runtime"])
         except Exception as error:
