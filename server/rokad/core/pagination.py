@@ -30,7 +30,11 @@ CURSOR_VALUE_TYPES: dict[type, Any] = {
         Field(ge=dt.datetime(1970, 1, 1, tzinfo=dt.UTC), le=dt.datetime(9999, 1, 1, tzinfo=dt.UTC)),
         AfterValidator(lambda value: value.astimezone(dt.UTC)),
     ],
-    Decimal: Annotated[Decimal, Field(max_digits=14, decimal_places=2)],
+    Decimal: Annotated[
+        Decimal,
+        Field(max_digits=14, decimal_places=2),
+        AfterValidator(lambda value: round(value, 2)),
+    ],
     int: Annotated[int, Field(ge=0, lt=2**31)],
     str: Annotated[str, AfterValidator(reject_nul)],
 }
