@@ -32,6 +32,7 @@ export const auth = {
   create: {
     title: 'Set up your business',
     message: 'Free for 14 days. No card needed.',
+    firstMessage: 'Free for 14 days. If you are an employee, see below.',
     submit: 'Create business',
     created: 'Your business is ready',
   },

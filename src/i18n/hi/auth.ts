@@ -34,6 +34,7 @@ export const auth: typeof english = {
   create: {
     title: 'अपना बिज़नेस सेट करें',
     message: '14 दिन मुफ़्त। कार्ड नहीं चाहिए।',
+    firstMessage: '14 दिन मुफ़्त। आप कर्मचारी हैं तो नीचे देखें।',
     submit: 'बिज़नेस बनाएँ',
     created: 'आपका बिज़नेस तैयार है',
   },

@@ -72,7 +72,10 @@ export function CreateBusinessScreen(): ReactElement {
       errorMessage={formState.errors.root?.message}>
       {!membership && <DeletionBanner />}
       <Card>
-        <StepHeading title={t('create.title')} message={t('create.message')} />
+        <StepHeading
+          title={t('create.title')}
+          message={t(membership ? 'create.message' : 'create.firstMessage')}
+        />
         <BusinessNameField control={control} name="name" />
         <TextField
           control={control}
