@@ -2,6 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import type {NotificationType} from '../../src/api';
 import {
+  ADMIN_NAME,
   buildAccount,
   buildAdminMembership,
   buildEmployeeMembership,
@@ -11,7 +12,8 @@ import {
   ORGANIZATION_ID,
 } from '../factories';
 import {createDeferredReply, createFakePlatform} from '../fakes';
-import {getCurrentRoute, renderApp} from '../support/renderApp';
+import {fillField, pressDialogButton} from '../support/interactions';
+import {getCurrentRoute, renderApp, renderScreen} from '../support/renderApp';
 import {waitForRoute} from './waitForRoute';
 
 const OTHER_BUSINESS = buildOrganization({
@@ -145,6 +147,44 @@ describe('a tapped system alert', () => {
     act(() => platform.systemAlerts.emitTap(alert));
 
     await waitForRoute('ExpenseDetail', {expenseId: alert.refId});
+  });
+
+  describe('of another business, over a half-filled form,', () => {
+    async function tapAlertOverForm() {
+      const {platform} = await renderScreen('Profile', undefined, {
+        account: TWO_BUSINESS_ACCOUNT,
+        routes: RECORD_ROUTES,
+      });
+      await fillField('Your name', 'Anil K');
+      const alert = buildAlert('expense_approved', OTHER_BUSINESS.id);
+      act(() => platform.systemAlerts.emitTap(alert));
+      return alert;
+    }
+
+    test('keeps the form when the user keeps editing', async () => {
+      await tapAlertOverForm();
+
+      await pressDialogButton('Keep editing');
+
+      expect(screen.getByDisplayValue('Anil K')).toBeOnTheScreen();
+    });
+
+    test('does not switch later once it was declined', async () => {
+      await tapAlertOverForm();
+      await pressDialogButton('Keep editing');
+
+      await fillField('Your name', ADMIN_NAME);
+
+      expect(getCurrentRoute()?.name).toBe('Profile');
+    });
+
+    test('opens its record when the user discards the form', async () => {
+      const alert = await tapAlertOverForm();
+
+      await pressDialogButton('Discard');
+
+      await waitForRoute('ExpenseDetail', {expenseId: alert.refId});
+    });
   });
 
   test('opens its record from a cold start', async () => {

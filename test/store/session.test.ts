@@ -12,7 +12,12 @@ import {
   buildEmployeeMembership,
   ORGANIZATION_ID,
 } from '../factories';
-import {createDeferredReply, createErrorReply} from '../fakes';
+import {
+  createDeferredReply,
+  createErrorReply,
+  NETWORK_ERROR,
+  SERVER_URL,
+} from '../fakes';
 import {OPENING_BALANCE} from './support/expenseServer';
 import {
   buildDraftInput,
@@ -151,6 +156,54 @@ describe('sign-out', () => {
     expect(platform.api.getRequests('POST /auth/logout')).toMatchObject([
       {headers: {authorization: 'Bearer token-a'}},
     ]);
+  });
+
+  test('while offline revokes the session when the connection returns', async () => {
+    const {platform, store} = await launchAsEmployee();
+    platform.connectivity.setConnected(false);
+    await store.dispatch(signOut());
+
+    platform.connectivity.setConnected(true);
+    await runPendingWork();
+
+    expect(platform.api.getRequests('POST /auth/logout').at(-1)).toMatchObject({
+      headers: {authorization: 'Bearer token-a'},
+    });
+    expect(platform.secureStorage.items.size).toBe(0);
+  });
+
+  test('revokes a pending session on its own server, and not the next session', async () => {
+    const {platform, store} = await launchAsEmployee();
+    platform.api.once('POST /auth/logout', NETWORK_ERROR);
+    await store.dispatch(signOut());
+    store.dispatch(
+      preferencesChanged({customServerUrl: 'https://other.example.com'}),
+    );
+    await signInAndLoadHome(store, 'token-b');
+
+    store.dispatch(appForegrounded());
+    await runPendingWork();
+
+    const expected = {
+      origin: SERVER_URL,
+      headers: {authorization: 'Bearer token-a'},
+    };
+    expect(platform.api.getRequests('POST /auth/logout')).toMatchObject([
+      expected,
+      expected,
+    ]);
+  });
+
+  test('forgets a token that the server no longer knows', async () => {
+    const {platform, store} = await launchAsEmployee();
+    platform.api.on(
+      'POST /auth/logout',
+      createErrorReply(401, 'invalid_session'),
+    );
+
+    await store.dispatch(signOut());
+
+    expect(platform.secureStorage.items.size).toBe(0);
   });
 
   test('keeps only drafts and preferences, also offline', async () => {
