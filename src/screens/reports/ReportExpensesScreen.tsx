@@ -12,7 +12,7 @@ import {
 import {ExpenseRow} from '../../components/timeline';
 import {usePagedLoadState} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
-import {formatDateRange, sumAmounts} from '../../utils';
+import {formatDateRange, formatDay, sumAmounts} from '../../utils';
 
 export function ReportExpensesScreen({
   navigation,
@@ -38,8 +38,9 @@ export function ReportExpensesScreen({
     <PagedList
       query={expenses}
       getKey={expense => expense.id}
+      getSectionTitle={expense => formatDay(expense.date)}
       renderItem={expense => (
-        <ExpenseRow expense={expense} showMemberName={!memberId} showDate />
+        <ExpenseRow expense={expense} showMemberName={!memberId} />
       )}
       header={
         <RowGroup>

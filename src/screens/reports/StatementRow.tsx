@@ -21,7 +21,6 @@ export function StatementRow({line, onPress}: StatementRowProps): ReactElement {
         spent: formatMoney(line.expense_total),
       })}
       trailing={<Amount value={line.closing_balance} />}
-      hasChevron
       onPress={onPress}
     />
   );
