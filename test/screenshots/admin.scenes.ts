@@ -188,7 +188,9 @@ for (const name of ['list', 'detail', 'add']) {
     await openApp(business.admin);
     await page.getByRole('tab', {name: t('navigation:tabs.Settings')}).click();
     await page
-      .getByRole('button', {name: t('navigation:titles.Admins')})
+      .getByRole('button', {
+        name: new RegExp(`^${t('navigation:titles.Admins')}`),
+      })
       .click();
     const ownRow = page.getByText(t('members:status.you'), {exact: true});
     await expect(ownRow).toBeVisible();

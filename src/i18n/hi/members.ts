@@ -31,7 +31,7 @@ export const members: typeof english = {
   status: {
     low: 'कम',
     notJoined: 'जुड़े नहीं',
-    deactivated: 'बंद',
+    deactivated: 'खाता बंद',
     formerEmployee: 'पूर्व कर्मचारी',
     formerAdmin: 'पूर्व एडमिन',
     erased: 'डेटा मिटाया गया',
@@ -99,7 +99,7 @@ export const members: typeof english = {
       '{{name}}, आपको Rokad पर {{business}} से जुड़ने का न्योता है। Rokad ऐप इंस्टॉल करें और {{email}} से साइन इन करें।',
   },
   access: {
-    deactivate: 'बंद करें',
+    deactivate: 'खाता बंद करें',
     deactivateTitle: '{{name}} का खाता बंद करें?',
     deactivateMessage:
       'वे यह बिज़नेस अब नहीं खोल पाएँगे। उनके रिकॉर्ड बने रहेंगे, और आप बाद में खाता फिर चालू कर सकते हैं।',

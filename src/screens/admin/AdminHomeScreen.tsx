@@ -53,7 +53,10 @@ export function AdminHomeScreen(): ReactElement {
       header={
         <>
           <BusinessBanner />
-          {dashboard.data && <BusinessSummary dashboard={dashboard.data} />}
+          {/* During a search the results need the space above the keyboard. */}
+          {dashboard.data && searchText === '' && (
+            <BusinessSummary dashboard={dashboard.data} />
+          )}
           {employeeCount > 0 && (
             <SectionHeader
               title={t('home.employees')}
