@@ -1,9 +1,4 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 
 import {
   buildAccount,
@@ -19,12 +14,12 @@ import {
   NETWORK_ERROR,
 } from '../../fakes';
 import {expectAccessibleControls, getCurrentRoute, goBack} from '../../support';
-import {pressButton, renderReview} from './support';
+import {waitForRoute} from '../../support/interactions';
+import {pressWhenEnabled, renderReview} from './support';
 
 const expense = buildExpenseDetail({amount: '500.00'});
 
-const expectRoute = (name: string) =>
-  waitFor(() => expect(getCurrentRoute()?.name).toBe(name));
+const APPROVE_LABEL = /^Approve( ₹[\d,]+)?$/;
 
 describe('content', () => {
   test('shows the facts and the balance', async () => {
@@ -62,7 +57,7 @@ describe('content', () => {
   test('a tap on a photo opens the viewer at that photo', async () => {
     await renderReview([{...expense, photos: [buildPhoto(), buildPhoto()]}]);
 
-    await pressButton('Open bill photo 2 of 2');
+    await pressWhenEnabled('Open bill photo 2 of 2');
 
     expect(getCurrentRoute()).toMatchObject({
       name: 'PhotoViewer',
@@ -86,9 +81,9 @@ describe('approval', () => {
   test('sends the version on screen and returns to the queue', async () => {
     const {getBodies} = await renderReview([{...expense, version: 3}]);
 
-    await pressButton('Approve');
+    await pressWhenEnabled(APPROVE_LABEL);
 
-    await expectRoute('ReviewQueue');
+    await waitForRoute('ReviewQueue');
     expect(getBodies('approve')).toEqual([{version: 3}]);
   });
 
@@ -96,9 +91,9 @@ describe('approval', () => {
     const {getBodies} = await renderReview([expense], {
       routes: {'POST /expenses/{id}/approve': createDeferredReply().reply},
     });
-    await pressButton('Approve');
+    await pressWhenEnabled(APPROVE_LABEL);
 
-    await userEvent.press(screen.getByRole('button', {name: 'Approve'}));
+    await userEvent.press(screen.getByRole('button', {name: APPROVE_LABEL}));
 
     expect(getBodies('approve')).toHaveLength(1);
   });
@@ -106,7 +101,7 @@ describe('approval', () => {
   test('"Approve and next" shows the next expense', async () => {
     await renderReview([expense, buildExpenseDetail({note: 'Diesel'})]);
 
-    await pressButton('Approve and next');
+    await pressWhenEnabled('Approve and next');
 
     expect(await screen.findByText('Diesel')).toBeOnTheScreen();
     expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
@@ -117,7 +112,7 @@ describe('approval', () => {
     await renderReview([expense], {
       routes: {'POST /expenses/{id}/approve': approval.reply},
     });
-    await pressButton('Approve');
+    await pressWhenEnabled(APPROVE_LABEL);
     await goBack();
 
     approval.resolve({...expense, status: 'approved', version: 2});
@@ -131,7 +126,7 @@ describe('approval', () => {
       routes: {'POST /expenses/{id}/approve': NETWORK_ERROR},
     });
 
-    await pressButton('Approve');
+    await pressWhenEnabled(APPROVE_LABEL);
 
     expect(await screen.findByText(/Could not connect/)).toBeOnTheScreen();
     expect(getCurrentRoute()?.name).toBe('ExpenseReview');
@@ -139,12 +134,12 @@ describe('approval', () => {
 
   test('is disabled offline', async () => {
     const {setConnected} = await renderReview([expense]);
-    await screen.findByRole('button', {name: 'Approve', disabled: false});
+    await screen.findByRole('button', {name: APPROVE_LABEL, disabled: false});
 
     await setConnected(false);
 
     expect(screen.getByText('Review needs a connection.')).toBeOnTheScreen();
-    expect(screen.getByRole('button', {name: 'Approve'})).toBeDisabled();
+    expect(screen.getByRole('button', {name: APPROVE_LABEL})).toBeDisabled();
   });
 
   test('a 402 opens Subscribe, which stays reachable from the expense', async () => {
@@ -159,13 +154,13 @@ describe('approval', () => {
       'GET /me',
       buildAccount({memberships: [buildAdminMembership({organization})]}),
     );
-    await pressButton('Approve');
-    await expectRoute('Subscribe');
+    await pressWhenEnabled(APPROVE_LABEL);
+    await waitForRoute('Subscribe');
     await goBack();
 
-    await pressButton('Subscribe');
+    await pressWhenEnabled('Subscribe');
 
-    await expectRoute('Subscribe');
+    await waitForRoute('Subscribe');
   });
 });
 
@@ -180,16 +175,16 @@ describe('a change while the expense is open', () => {
     expect(
       screen.getByRole('button', {name: 'Continue with ₹5,000'}),
     ).toBeEnabled();
-    expect(screen.queryByRole('button', {name: 'Approve'})).toBeNull();
+    expect(screen.queryByRole('button', {name: APPROVE_LABEL})).toBeNull();
   });
 
   test('is approved with its new version once acknowledged', async () => {
     const {pushUpdate, getBodies} = await renderReview([expense]);
     await screen.findByText('₹500');
     await pushUpdate({amount: '5000.00'});
-    await pressButton('Continue with ₹5,000');
+    await pressWhenEnabled('Continue with ₹5,000');
 
-    await pressButton('Approve');
+    await pressWhenEnabled(APPROVE_LABEL);
 
     expect(getBodies('approve')).toEqual([{version: 2}]);
   });
@@ -206,7 +201,7 @@ describe('a change while the expense is open', () => {
     await screen.findByText('₹500');
     updateExpense(expense.id, {photos: [buildPhoto()]});
 
-    await pressButton('Approve');
+    await pressWhenEnabled(APPROVE_LABEL);
 
     expect(
       await screen.findByText('Bill photos were changed'),
@@ -226,12 +221,12 @@ describe('a change while the expense is open', () => {
 
   test('keeps a typed rejection reason', async () => {
     const {pushUpdate} = await renderReview([expense]);
-    await pressButton('Reject');
+    await pressWhenEnabled('Reject');
     fireEvent.changeText(screen.getByLabelText('Reason'), 'Wrong shop');
     await pushUpdate({amount: '5000.00'});
-    await pressButton('Continue with ₹5,000');
+    await pressWhenEnabled('Continue with ₹5,000');
 
-    await pressButton('Reject');
+    await pressWhenEnabled('Reject');
 
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Wrong shop');
   });
@@ -243,10 +238,10 @@ describe('rejection', () => {
     ['201 characters', 'x'.repeat(201), 'Use at most 200 characters'],
   ])('blocks %s', async (_name, reason, message) => {
     const {getBodies} = await renderReview([expense]);
-    await pressButton('Reject');
+    await pressWhenEnabled('Reject');
     fireEvent.changeText(screen.getByLabelText('Reason'), reason);
 
-    await pressButton('Reject expense');
+    await pressWhenEnabled('Reject expense');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(getBodies('reject')).toEqual([]);
@@ -254,15 +249,15 @@ describe('rejection', () => {
 
   test('sends a preset reason and returns to the queue', async () => {
     const {getBodies} = await renderReview([expense]);
-    await pressButton('Reject');
+    await pressWhenEnabled('Reject');
     await userEvent.press(
       screen.getByRole('radio', {name: 'Bill is not clear'}),
     );
     expectAccessibleControls();
 
-    await pressButton('Reject expense');
+    await pressWhenEnabled('Reject expense');
 
-    await expectRoute('ReviewQueue');
+    await waitForRoute('ReviewQueue');
     expect(getBodies('reject')).toEqual([
       {version: 1, reason: 'Bill is not clear'},
     ]);
@@ -270,9 +265,9 @@ describe('rejection', () => {
 
   test('asks before leaving with a typed reason', async () => {
     await renderReview([expense]);
-    await pressButton('Reject');
+    await pressWhenEnabled('Reject');
     fireEvent.changeText(screen.getByLabelText('Reason'), 'Wrong shop');
-    await pressButton('Close');
+    await pressWhenEnabled('Close');
 
     await goBack();
 
@@ -284,7 +279,7 @@ test.each(['approved', 'rejected'] as const)(
   'Reopen makes an expense that was %s reviewable again',
   async status => {
     await renderReview([{...expense, status}]);
-    await pressButton('Reopen');
+    await pressWhenEnabled('Reopen');
     await screen.findByTestId('confirm-dialog');
 
     await userEvent.press(
@@ -292,7 +287,7 @@ test.each(['approved', 'rejected'] as const)(
     );
 
     expect(
-      await screen.findByRole('button', {name: 'Approve'}),
+      await screen.findByRole('button', {name: APPROVE_LABEL}),
     ).toBeOnTheScreen();
     expect(screen.queryByText('This expense just changed')).toBeNull();
   },
@@ -305,7 +300,7 @@ describe('duplicates', () => {
   test('Compare shows both expenses and marks the equal fields', async () => {
     await renderReview([{...expense, duplicates}, other]);
 
-    await pressButton('Compare');
+    await pressWhenEnabled('Compare');
 
     expect(await screen.findByText('Same bill photo')).toBeOnTheScreen();
     expect(screen.getByText('₹700')).toBeOnTheScreen();
@@ -315,9 +310,9 @@ describe('duplicates', () => {
 
   test('the comparison opens the other expense', async () => {
     await renderReview([{...expense, duplicates}, other]);
-    await pressButton('Compare');
+    await pressWhenEnabled('Compare');
 
-    await pressButton('Open other');
+    await pressWhenEnabled('Open other');
 
     expect(getCurrentRoute()?.params).toEqual({expenseId: other.id});
   });
@@ -333,7 +328,7 @@ describe('duplicates', () => {
   test('further matches appear on request', async () => {
     await renderReview([{...expense, duplicates}]);
 
-    await pressButton('Show 1 more');
+    await pressWhenEnabled('Show 1 more');
 
     expect(screen.getAllByRole('button', {name: 'Compare'})).toHaveLength(2);
   });

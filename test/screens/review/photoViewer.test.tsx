@@ -7,7 +7,7 @@ import {
   getCurrentRoute,
   renderScreen,
 } from '../../support';
-import {pressButton} from './support';
+import {pressButton} from '../../support/interactions';
 
 const photos = [{photoId: createId()}, {uri: 'file:///documents/draft.jpg'}];
 

@@ -20,7 +20,7 @@ import {
   renderApp,
   type RenderOptions,
 } from '../../support';
-import {pressButton} from './support';
+import {pressButton} from '../../support/interactions';
 
 const APPROVAL_ROUTE = 'POST /expense-approvals';
 const first = buildExpenseListItem({member_name: 'Sunil', amount: '500.00'});

@@ -8,7 +8,8 @@ import {
 } from '../../factories';
 import {renderScreen, type RenderOptions} from '../../support';
 
-export async function pressButton(name: string | RegExp) {
+/** The decision buttons start disabled. */
+export async function pressWhenEnabled(name: string | RegExp) {
   await userEvent.press(
     await screen.findByRole('button', {name, disabled: false}),
   );
