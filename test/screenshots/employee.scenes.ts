@@ -1,5 +1,4 @@
-import type {Page} from '@playwright/test';
-
+import {confirmDialog, getButton} from '../e2e/support/controls';
 import {
   addMember,
   assignCash,
@@ -13,10 +12,6 @@ import type {SceneContext} from './support/scene';
 
 const DASHBOARD_ROUTE = 'GET /dashboard/employee';
 const TIMELINE_ROUTE = 'GET /members/{id}/timeline';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
 
 async function openHome({page, business, openApp}: SceneContext) {
   await openApp(business.employee);
@@ -176,10 +171,7 @@ scene('employee/sync-empty', async context => {
   await addDraft(context, '60');
   await page.getByTestId('draft-row').click();
   await getButton(page, t('common:actions.discard')).click();
-  await page
-    .getByTestId('confirm-dialog')
-    .getByRole('button', {name: t('common:actions.discard')})
-    .click();
+  await confirmDialog(page, t('common:actions.discard'));
   await expect(page.getByText(t('sync:emptyTitle'))).toBeVisible();
 });
 

@@ -55,7 +55,7 @@ export const expense = {
     noSite: 'No site',
     overspendTitle: 'More than the cash you have',
     overspendMessage:
-      'Your cash will show {{balance}}, which means the business owes you {{amount}}.',
+      'Your cash will go below zero, and the business will owe you {{amount}}.',
     overspendConfirm: 'Submit anyway',
     saved: 'Expense saved',
     savedOffline: 'Saved. It will be sent when you are online.',

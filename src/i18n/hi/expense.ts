@@ -57,7 +57,7 @@ export const expense: typeof english = {
     noSite: 'कोई साइट नहीं',
     overspendTitle: 'आपके पास इतना कैश नहीं है',
     overspendMessage:
-      'आपका कैश {{balance}} दिखेगा, यानी बिज़नेस को आपको {{amount}} देने होंगे।',
+      'आपका कैश शून्य से कम हो जाएगा और बिज़नेस को आपको {{amount}} देने होंगे।',
     overspendConfirm: 'फिर भी भेजें',
     saved: 'खर्च सेव हो गया',
     savedOffline: 'सेव हो गया। इंटरनेट आने पर भेज दिया जाएगा।',

@@ -4,10 +4,10 @@ export const sync: typeof english = {
   status: {failed: 'नहीं गया', refused: 'बदलना होगा'},
   retryUpload: 'फिर अपलोड करें',
   discard: {
-    title: 'यह खर्च मिटाएँ?',
+    title: 'यह खर्च हटा दें?',
     message:
-      '{{amount}} का यह खर्च अभी भेजा नहीं गया है। यह अपनी फ़ोटो के साथ इस फ़ोन से मिट जाएगा।',
-    success: 'खर्च मिटा दिया',
+      '{{amount}} का यह खर्च अभी भेजा नहीं गया है। यह अपनी फ़ोटो के साथ इस फ़ोन से हट जाएगा।',
+    success: 'खर्च हटा दिया',
   },
   unsent_one: '{{count}} खर्च भेजा नहीं जा सका',
   unsent_other: '{{count}} खर्च भेजे नहीं जा सके',

@@ -15,7 +15,7 @@ import {
   useUnreadableDraftCount,
 } from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
-import {formatMoney, parseApiAmount} from '../../utils';
+import {formatMoney, sumAmounts} from '../../utils';
 import {DraftCard} from './DraftCard';
 
 export function SyncQueueScreen({
@@ -26,10 +26,7 @@ export function SyncQueueScreen({
   const refresh = useRefresh();
   const unreadableCount = useUnreadableDraftCount();
   const drafts = useDrafts().filter(({status}) => status !== 'synced');
-  const total = drafts.reduce(
-    (sum, {amount}) => sum + parseApiAmount(amount),
-    0,
-  );
+  const total = sumAmounts(drafts.map(({amount}) => amount));
 
   return (
     <Screen onRefresh={refresh}>

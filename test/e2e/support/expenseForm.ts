@@ -1,5 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 
+import type {Member} from './accounts';
 import {attachPhotos} from './device';
 
 interface ExpenseInput {
@@ -26,4 +27,8 @@ export async function fillExpenseForm(
 
 export function getSubmitButton(page: Page) {
   return page.getByRole('button', {name: /^Submit( ₹.*)?$/});
+}
+
+export async function listItems(member: Member, path: string) {
+  return (await member.api.get(path)).data.items;
 }

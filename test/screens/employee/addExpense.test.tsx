@@ -9,15 +9,17 @@ import {
   navigateTo,
 } from '../../support';
 import {
+  pressButton,
+  pressDialogButton,
+  waitForRoute,
+} from '../../support/interactions';
+import {
   addExpense,
   enterAmount,
   fillExpenseForm,
-  pressButton,
-  pressDialogButton,
   renderHome,
   takePhoto,
   triggerSwipeAction,
-  waitForRoute,
 } from './support';
 
 async function renderForm(homeData?: Parameters<typeof renderHome>[0]) {
@@ -121,7 +123,7 @@ test('counts waiting drafts in the negative-balance warning', async () => {
   await pressButton(/^Submit/);
 
   expect(
-    await screen.findByText(/Your cash will show −₹500/),
+    await screen.findByText(/and the business will owe you ₹500/),
   ).toBeOnTheScreen();
 });
 

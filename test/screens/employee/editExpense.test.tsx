@@ -8,13 +8,8 @@ import {
   createId,
 } from '../../factories';
 import {createErrorReply, TIMEOUT} from '../../fakes';
-import {
-  enterAmount,
-  pressButton,
-  renderDetail,
-  takePhoto,
-  waitForRoute,
-} from './support';
+import {pressButton, waitForRoute} from '../../support/interactions';
+import {enterAmount, renderDetail, takePhoto} from './support';
 
 const UPDATE_ROUTE = 'PUT /expenses/{id}';
 

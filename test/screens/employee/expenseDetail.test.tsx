@@ -6,10 +6,9 @@ import {expectAccessibleControls, navigateTo} from '../../support';
 import {
   pressButton,
   pressDialogButton,
-  renderDetail,
-  renderHome,
   waitForRoute,
-} from './support';
+} from '../../support/interactions';
+import {renderDetail, renderHome} from './support';
 
 test('gives every control a role and a label', async () => {
   await renderDetail(buildExpenseDetail());

@@ -11,14 +11,16 @@ import {
 import {createDeferredReply, createErrorReply} from '../../fakes';
 import {expectAccessibleControls, renderApp} from '../../support';
 import {
-  addExpense,
-  DASHBOARD_ROUTE,
   pressButton,
   pressDialogButton,
+  waitForRoute,
+} from '../../support/interactions';
+import {
+  addExpense,
+  DASHBOARD_ROUTE,
   renderHome,
   TIMELINE_ROUTE,
   triggerSwipeAction,
-  waitForRoute,
 } from './support';
 
 test('shows skeletons while it loads', async () => {

@@ -1,10 +1,4 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 
 import type {
   EmployeeDashboardResponse,
@@ -14,7 +8,8 @@ import type {
 import {buildEmployeeDashboard, buildPage} from '../../factories';
 import {createFakePlatform} from '../../fakes';
 import {createExpenseServer} from '../../store/support/expenseServer';
-import {getCurrentRoute, navigateTo, renderApp} from '../../support';
+import {navigateTo, renderApp} from '../../support';
+import {fillField, pressButton, waitForRoute} from '../../support/interactions';
 
 export const TIMELINE_ROUTE = 'GET /members/{id}/timeline';
 export const DASHBOARD_ROUTE = 'GET /dashboard/employee';
@@ -50,23 +45,14 @@ export async function renderDetail(
   return app;
 }
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
-
-export async function pressDialogButton(name: string) {
-  const dialog = within(await screen.findByTestId('confirm-dialog'));
-  await userEvent.press(dialog.getByRole('button', {name}));
-}
-
 export async function triggerSwipeAction(testId: string, actionName: string) {
   fireEvent(await screen.findByTestId(testId), 'accessibilityAction', {
     nativeEvent: {actionName},
   });
 }
 
-export async function enterAmount(amount: string) {
-  fireEvent.changeText(await screen.findByLabelText('Amount'), amount);
+export function enterAmount(amount: string) {
+  return fillField('Amount', amount);
 }
 
 export async function takePhoto(position = 1) {
@@ -79,10 +65,6 @@ export async function fillExpenseForm(amount: string) {
   await enterAmount(amount);
   await userEvent.press(screen.getByRole('radio', {name: 'Food'}));
   await takePhoto();
-}
-
-export function waitForRoute(name: string) {
-  return waitFor(() => expect(getCurrentRoute()?.name).toBe(name));
 }
 
 export async function addExpense(amount: string) {

@@ -2,14 +2,8 @@ import {screen, waitFor} from '@testing-library/react-native';
 
 import {createDeferredReply, createErrorReply} from '../../fakes';
 import {expectAccessibleControls, navigateTo} from '../../support';
-import {
-  addExpense,
-  enterAmount,
-  pressButton,
-  pressDialogButton,
-  renderHome,
-  takePhoto,
-} from './support';
+import {pressButton, pressDialogButton} from '../../support/interactions';
+import {addExpense, enterAmount, renderHome, takePhoto} from './support';
 
 async function renderOfflineQueue() {
   const app = await renderHome();

@@ -97,12 +97,10 @@ export function ExpenseForm({
     ) {
       return true;
     }
-    const newBalance = availableBalance - amount;
     return confirm({
       title: t('form.overspendTitle'),
       message: t('form.overspendMessage', {
-        balance: formatMoney(newBalance),
-        amount: formatMoney(-newBalance),
+        amount: formatMoney(amount - availableBalance),
       }),
       confirmLabel: t('form.overspendConfirm'),
       cancelLabel: t('common:discard.keepEditing'),
