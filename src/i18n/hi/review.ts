@@ -22,7 +22,7 @@ export const review: typeof english = {
     },
     history: 'बदलाव',
     notEdited: 'बदला नहीं गया',
-    edited_one: '{{count}} बार बदला',
+    edited_one: 'एक बार बदला',
     edited_other: '{{count}} बार बदला',
   },
   changes: {
