@@ -18,6 +18,13 @@ def reject_nul(text: str) -> str:
     return text
 
 
+def reject_encoded_word(email: str) -> str:
+    """Some mail servers decode RFC 2047 words in an address, and deliver to another mailbox."""
+    if "=?" in email:
+        raise PydanticCustomError("value_error", 'E-mail address must not contain "=?"')
+    return email
+
+
 def collapse_whitespace(value: object) -> object:
     """Keep names on one line, because they appear in e-mail subjects and file names."""
     return " ".join(value.split()) if isinstance(value, str) else value
@@ -53,7 +60,7 @@ BusinessName = Annotated[
     AfterValidator(reject_nul),
 ]
 Phone = Annotated[str, StringConstraints(pattern=r"^\+?[0-9]{7,15}$")]
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, AfterValidator(str.lower), AfterValidator(reject_encoded_word)]
 # Printable ASCII without spaces: device tokens and store receipts.
 OpaqueToken = Annotated[str, StringConstraints(pattern=r"^[!-~]+$", max_length=2048)]
 

@@ -55,6 +55,12 @@ def test_invited_address_joins_whatever_its_case(client, factory, organization, 
     assert [membership["id"] for membership in account["memberships"]] == [str(member.id)]
 
 
+def test_address_that_decodes_to_another_mailbox_is_refused(request_code):
+    response = request_code("=?utf-8?q?worker?=@example.com")
+
+    assert get_field_errors(response) == {"email": "value_error"}
+
+
 def test_second_sign_in_reaches_the_same_account(client, factory, verify_code, code):
     existing_account = factory.create_account(EMAIL)
 
