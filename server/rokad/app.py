@@ -11,6 +11,7 @@ from rokad.billing.router import router as billing_router
 from rokad.cash.router import router as cash_router
 from rokad.cash_requests.router import router as cash_requests_router
 from rokad.core.body_limit import BodyLimitMiddleware
+from rokad.core.cache_control import NoStoreMiddleware
 from rokad.core.error_handlers import add_error_handlers
 from rokad.core.errors import (
     BodyTooLargeError,
@@ -75,6 +76,7 @@ def build_api() -> FastAPI:
         ),
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:

@@ -29,7 +29,6 @@ from rokad.deletion.schemas import DeletionRequestCreate
 from rokad.deletion.service import create_request
 
 RESPONSE_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline';"
     " form-action 'self'; frame-ancestors 'none'",
 }

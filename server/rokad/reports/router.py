@@ -30,10 +30,7 @@ def _declare_file(media_type: str) -> dict[int | str, dict[str, Any]]:
 
 def _build_download_headers(subject: str, query: RangeQuery, extension: str) -> dict[str, str]:
     file_name = f"rokad-{subject}-{query.from_date}-to-{query.to_date}.{extension}"
-    return {
-        "Content-Disposition": f'attachment; filename="{file_name}"',
-        "Cache-Control": "no-store",
-    }
+    return {"Content-Disposition": f'attachment; filename="{file_name}"'}
 
 
 @router.get("", responses=declare_errors(*ADMIN_ERRORS))

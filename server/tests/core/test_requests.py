@@ -97,6 +97,10 @@ def test_page_size_is_limited_to_100(admin):
     assert get_field_errors(admin.get("/members?limit=101")) == {"limit": "less_than_equal"}
 
 
+def test_response_is_kept_out_of_http_caches(admin):
+    assert admin.get("/members").headers["Cache-Control"] == "no-store"
+
+
 def test_each_response_has_its_own_request_id(client):
     assert len({client.get("/health").headers["X-Request-Id"] for _ in range(2)}) == 2
 
