@@ -3,7 +3,7 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {ExpenseListItem} from '../../api';
-import {formatRelativeDate, joinDetails} from '../../utils';
+import {joinDetails} from '../../utils';
 import {
   Amount,
   CategoryIcon,
@@ -20,7 +20,6 @@ import {useWithdrawExpense} from './useWithdrawExpense';
 interface ExpenseRowProps {
   expense: ExpenseListItem;
   showMemberName?: boolean;
-  showDate?: boolean;
 }
 
 function OwnExpenseRow({
@@ -71,7 +70,6 @@ function OwnExpenseRow({
 export const ExpenseRow = memo(function ExpenseRowContent({
   expense,
   showMemberName,
-  showDate,
 }: ExpenseRowProps): ReactElement {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
@@ -85,7 +83,6 @@ export const ExpenseRow = memo(function ExpenseRowContent({
     title: note || categoryName,
     subtitle: joinDetails(
       showMemberName && expense.member_name,
-      showDate && formatRelativeDate(expense.date),
       rejectReason || joinDetails(!!note && categoryName, expense.site_name),
     ),
     leading: <CategoryIcon category={category} />,
