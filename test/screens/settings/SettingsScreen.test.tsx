@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 
 import {
   buildAccount,
@@ -116,7 +117,8 @@ describe('Settings', () => {
     fireEvent(screen.getByLabelText('E-mail alerts'), 'valueChange', false);
 
     expect(await screen.findByText(/Could not connect/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('E-mail alerts')).toHaveProp('value', true);
+    const stateProp = Platform.OS === 'android' ? 'on' : 'value';
+    expect(screen.getByLabelText('E-mail alerts')).toHaveProp(stateProp, true);
   });
 
   test('signs out after a confirmation', async () => {
