@@ -12,7 +12,7 @@ from rokad.core.dates import reject_reversed_range
 from rokad.core.enums import Category, ExpenseStatus
 from rokad.core.list_query import ListQuery
 from rokad.core.pagination import Keyset, PageRequest
-from rokad.core.queries import fetch_row, get_visibility_params
+from rokad.core.queries import fetch_row, force_custom_plans, get_visibility_params
 from rokad.core.schemas import Page
 from rokad.expenses.duplicates import IS_POSSIBLE_DUPLICATE, list_duplicates
 from rokad.expenses.errors import ExpenseNotFoundError
@@ -96,6 +96,9 @@ async def list_expenses(
     context: TenantContext, filters: ExpenseFilter, sort: ExpenseSort, page: PageRequest
 ) -> Page[ExpenseListItem]:
     reject_reversed_range(filters.from_date, filters.to_date)
+    # The generic plan for these filters can sort every matching expense of a large business.
+    if filters.from_date or filters.to_date or len(filters.statuses or ()) > 1:
+        await force_custom_plans(context)
     query = REVIEW_QUEUE if sort is ExpenseSort.OLDEST_SUBMISSION else EXPENSE_LIST
     return await query.fetch_page(
         context, ExpenseListItem, page, **get_visibility_params(context.actor), **vars(filters)

@@ -59,6 +59,7 @@ class Expense(SQLModel, table=True):
             "id",
             postgresql_where=text("site_id IS NOT NULL"),
         ),
+        Index("expense_category_date_idx", "org_id", "category", "date", "created_at", "id"),
         Index("expense_queue_idx", "org_id", "status", "submitted_at", "id"),
         Index("expense_member_queue_idx", "org_id", "member_id", "submitted_at", "id"),
         Index(

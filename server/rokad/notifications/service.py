@@ -1,46 +1,40 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
-from sqlmodel import and_, col, not_, select, update
+from sqlmodel import col, not_, select, update
 
-from rokad.core.context import Actor, TenantContext
+from rokad.core.context import TenantContext
+from rokad.core.list_query import ListQuery
 from rokad.core.pagination import Keyset, PageRequest
+from rokad.core.queries import execute_statement, fetch_rows
 from rokad.core.schemas import Page
 from rokad.notifications.models import Notification
 from rokad.notifications.schemas import NotificationResponse
-from rokad.notifications.unread import build_unread_count
+from rokad.notifications.unread import IS_RECIPIENT, UNREAD_COUNT, get_recipient_params
 
-NEWEST_FIRST = Keyset(col(Notification.created_at), col(Notification.id), descending=True)
 RESPONSE_COLUMNS = [getattr(Notification, name) for name in NotificationResponse.model_fields]
+NOTIFICATION_LIST = ListQuery(
+    select(*RESPONSE_COLUMNS).where(IS_RECIPIENT),
+    Keyset(col(Notification.created_at), col(Notification.id), descending=True),
+)
+MARK_ALL_READ = update(Notification).where(IS_RECIPIENT, not_(Notification.read)).values(read=True)
+SELECT_UNREAD_COUNT = select(UNREAD_COUNT)
 
 
 async def list_notifications(
     context: TenantContext, page: PageRequest
 ) -> Page[NotificationResponse]:
-    statement = select(*RESPONSE_COLUMNS).where(_match_recipient(context.actor))
-    result = await context.session.exec(NEWEST_FIRST.paginate(statement, page))
-    rows, next_cursor = NEWEST_FIRST.split_page(result.all(), page)
-    items = [NotificationResponse(**row._asdict()) for row in rows]
-    return Page[NotificationResponse](items=items, next_cursor=next_cursor)
+    params = get_recipient_params(context.actor)
+    return await NOTIFICATION_LIST.fetch_page(context, NotificationResponse, page, **params)
 
 
 async def mark_read(context: TenantContext, notification_ids: list[UUID] | None) -> None:
     """Marks all of the actor's notifications if `notification_ids` is None."""
-    statement = (
-        update(Notification)
-        .where(_match_recipient(context.actor), not_(Notification.read))
-        .values(read=True)
-    )
+    statement = MARK_ALL_READ
     if notification_ids is not None:
         statement = statement.where(col(Notification.id).in_(notification_ids))
-    await context.session.exec(statement.execution_options(synchronize_session=False))
+    await execute_statement(context, statement, **get_recipient_params(context.actor))
 
 
 async def count_unread(context: TenantContext) -> int:
-    return (await context.session.exec(select(build_unread_count(context.actor)))).one()
-
-
-def _match_recipient(actor: Actor) -> ColumnElement[bool]:
-    return and_(
-        Notification.org_id == actor.org_id, Notification.recipient_member_id == actor.member_id
-    )
+    (row,) = await fetch_rows(context, SELECT_UNREAD_COUNT, **get_recipient_params(context.actor))
+    return int(row.unread_count)

@@ -1,10 +1,12 @@
 from collections.abc import AsyncIterator
 
 from anyio import CapacityLimiter, to_process
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from rokad.auth.dependencies import open_tenant_context
 from rokad.core.context import Actor, TenantContext
 from rokad.core.dates import reject_reversed_range
+from rokad.core.queries import force_custom_plans
 from rokad.core.runtime import Runtime
 from rokad.reports.bills import fetch_bills, stream_archive
 from rokad.reports.daily_totals import fetch_daily_totals
@@ -24,18 +26,18 @@ from rokad.reports.totals import fetch_totals
 
 
 async def get_report(context: TenantContext, query: ReportQuery) -> ReportResponse:
-    connection = await context.session.connection()
+    connection = await _prepare_connection(context)
     return await fetch_totals(connection, _build_filter(context.actor, query))
 
 
 async def get_statement(context: TenantContext, query: StatementQuery) -> StatementResponse:
-    connection = await context.session.connection()
+    connection = await _prepare_connection(context)
     lines = await fetch_statement(connection, _build_filter(context.actor, query))
     return StatementResponse(items=lines)
 
 
 async def get_calendar(context: TenantContext, query: RangeQuery) -> CalendarResponse:
-    connection = await context.session.connection()
+    connection = await _prepare_connection(context)
     days = await fetch_daily_totals(connection, _build_filter(context.actor, query))
     return CalendarResponse(items=days)
 
@@ -45,7 +47,7 @@ async def export_workbook(
 ) -> bytes:
     report_filter = _build_filter(actor, query)
     async with open_tenant_context(runtime, actor) as context:
-        await reject_oversized_export(await context.session.connection(), report_filter)
+        await reject_oversized_export(await _prepare_connection(context), report_filter)
     # Unlike ProcessPoolExecutor, AnyIO's pool replaces a dead process and stops idle ones.
     return await to_process.run_sync(
         create_workbook,
@@ -60,9 +62,14 @@ async def export_workbook(
 
 async def export_bills(context: TenantContext, query: ReportQuery) -> AsyncIterator[bytes]:
     """The returned stream needs no database connection."""
-    connection = await context.session.connection()
+    connection = await _prepare_connection(context)
     bills = await fetch_bills(connection, _build_filter(context.actor, query))
     return stream_archive(context.runtime.blob_store, bills)
+
+
+async def _prepare_connection(context: TenantContext) -> AsyncConnection:
+    await force_custom_plans(context)
+    return await context.session.connection()
 
 
 def _build_filter(actor: Actor, query: RangeQuery) -> ReportFilter:

@@ -29,6 +29,7 @@ async def fetch_statement(
     is_expense_in_range = col(Expense.date) <= report_filter.to_date
     cash_sum = func.sum(CashAssignment.amount)
     expense_sum = func.sum(Expense.amount)
+    # Unless they are materialized, PostgreSQL may repeat each aggregation for every member.
     cash = (
         select(
             col(CashAssignment.member_id),
@@ -38,7 +39,8 @@ async def fetch_statement(
         )
         .where(since_start.match_cash())
         .group_by(col(CashAssignment.member_id))
-        .subquery()
+        .cte()
+        .prefix_with("MATERIALIZED")
     )
     expenses = (
         select(
@@ -48,7 +50,8 @@ async def fetch_statement(
         )
         .where(since_start.match_expenses(), IS_SPENT)
         .group_by(col(Expense.member_id))
-        .subquery()
+        .cte()
+        .prefix_with("MATERIALIZED")
     )
     assigned = func.coalesce(cash.c.assigned, 0)
     returned = -func.coalesce(cash.c.returned, 0)

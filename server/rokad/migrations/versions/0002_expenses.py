@@ -49,12 +49,17 @@ CREATE INDEX expense_status_date_idx ON expense (org_id, status, date, created_a
     INCLUDE (member_id, amount);
 CREATE INDEX expense_site_date_idx ON expense (org_id, site_id, date, created_at, id)
     WHERE site_id IS NOT NULL;
+CREATE INDEX expense_category_date_idx ON expense (org_id, category, date, created_at, id);
 CREATE INDEX expense_queue_idx ON expense (org_id, status, submitted_at, id);
 CREATE INDEX expense_member_queue_idx ON expense (org_id, member_id, submitted_at, id);
 CREATE INDEX expense_member_pending_idx ON expense (org_id, member_id)
     INCLUDE (status, date, amount) WHERE status = 'pending';
 CREATE INDEX expense_reviewer_idx ON expense (org_id, reviewed_by) WHERE reviewed_by IS NOT NULL;
 CREATE INDEX expense_draft_idx ON expense (updated_at) WHERE status = 'draft_local';
+-- A member or a site implies its business. Otherwise the planner multiplies their selectivities,
+-- expects one row, and picks an index that does not give the page's order.
+CREATE STATISTICS expense_tenant_statistics (dependencies)
+    ON org_id, member_id, site_id FROM expense;
 
 CREATE TABLE receipt_photo (
     id uuid PRIMARY KEY,
