@@ -37,7 +37,11 @@ export {TextField} from './fields/TextField';
 export {useConfirmDiscard, useDiscardGuard} from './fields/useDiscardGuard';
 
 export {FormScreen} from './layout/FormScreen';
-export {PagedList, type PagedLoadState} from './layout/PagedList';
+export {
+  PagedList,
+  type PagedListRef,
+  type PagedLoadState,
+} from './layout/PagedList';
 export {Screen} from './layout/Screen';
 export {StackHeader} from './layout/StackHeader';
 export {TabHeader} from './layout/TabHeader';

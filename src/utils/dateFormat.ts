@@ -1,4 +1,6 @@
-import 'dayjs/locale/hi';
+import dayjs from 'dayjs';
+import hindiLocale from 'dayjs/locale/hi';
+import updateLocale from 'dayjs/plugin/updateLocale';
 
 import {getLanguage, i18n} from '../i18n';
 import {
@@ -11,6 +13,10 @@ import {
   type CalendarDate,
   type DateRange,
 } from './dates';
+
+dayjs.extend(updateLocale);
+// Hindi month abbreviations are uncommon, and the full names are about as wide.
+dayjs.updateLocale('hi', {monthsShort: hindiLocale.months});
 
 /** Formats `date` with a Day.js template in the current language. */
 export function formatDateWithTemplate(

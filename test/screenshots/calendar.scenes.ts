@@ -1,7 +1,10 @@
+import {formatFullDate} from '../../src/utils/dateFormat';
+import {getMonthRange} from '../../src/utils/dates';
 import {
   addMember,
   createBusiness,
   expect,
+  getLatestMaterialsDate,
   goOffline,
   scene,
   type Member,
@@ -17,11 +20,16 @@ for (const role of ['admin', 'employee'] as const) {
   scene(`calendar/${role}`, async context => {
     const {page, business, t} = context;
     await openCalendar(context, business[role]);
-    const spentLabel = t('calendar:spent', {amount: '₹'});
+    const date = await getLatestMaterialsDate(business);
+    if (date < getMonthRange().from) {
+      await page
+        .getByRole('button', {name: t('common:dates.previousMonth')})
+        .click();
+    }
     await page
-      .getByRole('button', {name: `, ${spentLabel}`})
-      .last()
+      .getByRole('button', {name: new RegExp(`^${formatFullDate(date)}, `)})
       .click();
+    await expect(page.getByTestId('expense-row').last()).toBeVisible();
   });
 }
 

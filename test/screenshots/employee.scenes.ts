@@ -175,6 +175,19 @@ scene('employee/sync-empty', async context => {
   await expect(page.getByText(t('sync:emptyTitle'))).toBeVisible();
 });
 
+scene('employee/form-empty', async context => {
+  await openHome(context);
+  await openForm(context);
+});
+
+scene('employee/form-discard', async context => {
+  const {page, t} = context;
+  await openHome(context);
+  await fillForm(context, '120');
+  await getButton(page, t('common:actions.back')).click();
+  await expect(page.getByTestId('confirm-dialog')).toBeVisible();
+});
+
 scene('employee/form-filled', async context => {
   await openHome(context);
   await fillForm(context, '120');

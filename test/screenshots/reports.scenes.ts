@@ -1,8 +1,10 @@
 import type {Page} from '@playwright/test';
 
+import {getMonthRange} from '../../src/utils/dates';
 import {
   createBusiness,
   expect,
+  getLatestMaterialsDate,
   goOffline,
   scene,
   type SceneContext,
@@ -22,10 +24,13 @@ async function openReports(
 }
 
 async function openLoadedReports(context: SceneContext) {
+  const {page, business, t} = context;
   await openReports(context);
-  await expect(
-    context.page.getByTestId('category-donut').locator('svg'),
-  ).toBeVisible();
+  if ((await getLatestMaterialsDate(business)) < getMonthRange().from) {
+    await getLabelledButton(page, t('reports:range.name')).click();
+    await page.getByRole('radio', {name: t('reports:range.lastMonth')}).click();
+  }
+  await expect(page.getByTestId('category-donut').locator('svg')).toBeVisible();
 }
 
 async function openFilter(context: SceneContext, name: string) {
@@ -134,6 +139,10 @@ scene('reports/employee-sheet', context =>
   openFilter(context, context.t('common:role.employee')),
 );
 
+scene('reports/site-sheet', context =>
+  openFilter(context, context.t('common:fields.site')),
+);
+
 scene('reports/range-sheet', context =>
   openFilter(context, context.t('reports:range.name')),
 );
@@ -161,6 +170,26 @@ scene('reports/expenses-empty', async context => {
   await expect(
     context.page.getByText(context.t('reports:empty.title')),
   ).toBeVisible();
+});
+
+scene('reports/expenses-loading', async context => {
+  await openLoadedReports(context);
+  await context.network.holdRequests('GET /expenses');
+  await getLabelledButton(
+    context.page,
+    context.t('common:category.materials'),
+  ).click();
+  await waitForSkeleton(context);
+});
+
+scene('reports/expenses-error', async context => {
+  await openLoadedReports(context);
+  await context.network.failRequests('GET /expenses');
+  await getLabelledButton(
+    context.page,
+    context.t('common:category.materials'),
+  ).click();
+  await waitForRetry(context);
 });
 
 scene('reports/statement-everyone', async context => {

@@ -1,5 +1,6 @@
 import {i18n} from '../../src/i18n';
 import {
+  formatDate,
   formatDateRange,
   formatDay,
   formatMonth,
@@ -43,6 +44,12 @@ test('month names follow the language', async () => {
   await i18n.changeLanguage('hi');
 
   expect(formatMonth('2027-01-09')).toBe('जनवरी 2027');
+});
+
+test('a Hindi date has the full month name', async () => {
+  await i18n.changeLanguage('hi');
+
+  expect(formatDate('2020-01-09')).toBe('9 जनवरी 2020');
 });
 
 test('a month range includes a leap day', () => {

@@ -1,5 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
-import type {ReactElement, ReactNode} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {ReactElement, ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
@@ -27,7 +27,10 @@ export interface PagedLoadState<Item> extends LoadState<readonly Item[]> {
   fetchNextPage?: () => unknown;
 }
 
+export type PagedListRef<Item> = FlashListRef<ListEntry<Item>>;
+
 interface PagedListProps<Item> {
+  ref?: Ref<PagedListRef<Item>>;
   query: PagedLoadState<Item>;
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
@@ -77,6 +80,7 @@ function NextPageStatus({
 
 /** A whole screen of rows on cards, with pull to refresh, paging and every query state. */
 export function PagedList<Item>({
+  ref,
   query,
   getKey,
   renderItem,
@@ -121,6 +125,7 @@ export function PagedList<Item>({
   return (
     <View style={screenStyles.screen}>
       <FlashList
+        ref={ref}
         data={entries}
         renderItem={renderEntry}
         keyExtractor={entry => entry.key}

@@ -1,11 +1,14 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {makeStyles, useTheme} from '../../theme';
+import {makeStyles, spacing, useTheme} from '../../theme';
 import {convertToPaise, formatMoney, type Paise} from '../../utils';
+import type {Action} from '../basics/Button';
 import {Card} from '../basics/Card';
 import {Divider} from '../basics/Divider';
 import {Text} from '../basics/Text';
+import {TextLink} from '../basics/TextLink';
+import {useIsLargeText} from '../basics/useIsLargeText';
 import {Amount} from './Amount';
 import {StatRow, type Stat} from './StatRow';
 import {useFittingFontSize} from './useFittingFontSize';
@@ -17,6 +20,8 @@ interface BalanceCardProps {
   /** A sentence under the figure, such as the explanation of a negative balance. */
   caption?: string;
   stats?: Stat[];
+  /** A link opposite `label`, or under the figure with large text. */
+  action?: Action;
 }
 
 /** Blue, unless the amount is negative: red is unreadable on blue. */
@@ -25,8 +30,10 @@ export function BalanceCard({
   amount,
   caption,
   stats = [],
+  action,
 }: BalanceCardProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isNegative = convertToPaise(amount) < 0;
   const {typography} = useTheme().theme;
   const fontSize = useFittingFontSize(
@@ -50,6 +57,13 @@ export function BalanceCard({
         />
         {caption !== undefined && <Text color={figureColor}>{caption}</Text>}
       </View>
+      {action && (
+        <TextLink
+          {...action}
+          color={isNegative ? 'link' : 'onPrimary'}
+          style={isLargeText ? styles.inlineAction : styles.cornerAction}
+        />
+      )}
       {stats.length > 0 && (
         <>
           <Divider color={isNegative ? 'divider' : 'primaryDivider'} />
@@ -62,4 +76,6 @@ export function BalanceCard({
 
 const useStyles = makeStyles(({colors}) => ({
   filled: {backgroundColor: colors.primary},
+  cornerAction: {position: 'absolute', top: 0, right: spacing.lg},
+  inlineAction: {alignSelf: 'flex-start'},
 }));

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
-import {useGetCalendarQuery} from '../../api';
+import {useGetCalendarQuery, type TimelineEntry} from '../../api';
 import {
   IconAvatar,
   ListRow,
@@ -13,10 +14,11 @@ import {
 } from '../../components';
 import {TimelineRow} from '../../components/timeline';
 import {DraftRow} from '../../components/timeline/DraftRow';
-import {useLoadState, useMembership} from '../../hooks';
+import {useLoadState, useMembership, type Draft} from '../../hooks';
 import {formatDate, formatDay, getMonthRange, getToday} from '../../utils';
 import {MonthCard} from './MonthCard';
 import {useDayRecords} from './useDayRecords';
+import {useRecordsScroll} from './useRecordsScroll';
 
 export function CalendarScreen(): ReactElement {
   const {t} = useTranslation(['calendar', 'common']);
@@ -25,6 +27,9 @@ export function CalendarScreen(): ReactElement {
   const [date, setDate] = useState(getToday);
   const totals = useLoadState(useGetCalendarQuery(getMonthRange(date)));
   const records = useDayRecords(date);
+  const {listRef, onGridLayout, scrollToRecords} = useRecordsScroll<
+    TimelineEntry | Draft
+  >();
   const isLoaded = records.isLoaded && totals.data !== undefined;
 
   const addAction = {
@@ -36,6 +41,7 @@ export function CalendarScreen(): ReactElement {
 
   return (
     <PagedList
+      ref={listRef}
       query={{
         ...records,
         errorMessage: records.errorMessage ?? totals.errorMessage,
@@ -52,11 +58,17 @@ export function CalendarScreen(): ReactElement {
       skeleton={<RowsSkeleton rowCount={2} />}
       header={
         <>
-          <MonthCard
-            date={date}
-            onDateChange={setDate}
-            totals={totals.data?.items}
-          />
+          <View onLayout={onGridLayout}>
+            <MonthCard
+              date={date}
+              onMonthChange={setDate}
+              onSelect={day => {
+                setDate(day);
+                scrollToRecords();
+              }}
+              totals={totals.data?.items}
+            />
+          </View>
           <SectionHeader
             title={formatDay(date)}
             action={role === 'employee' ? addAction : undefined}

@@ -35,14 +35,17 @@ function MonthTotals({totals}: {totals: DailyTotal[]}): ReactElement {
 
 interface MonthCardProps {
   date: CalendarDate;
-  onDateChange: (date: CalendarDate) => void;
+  /** Receives today in the current month, and the first day in any other. */
+  onMonthChange: (date: CalendarDate) => void;
+  onSelect: (date: CalendarDate) => void;
   /** Undefined until the month of `date` has loaded. */
   totals: DailyTotal[] | undefined;
 }
 
 export function MonthCard({
   date,
-  onDateChange,
+  onMonthChange,
+  onSelect,
   totals,
 }: MonthCardProps): ReactElement {
   const {t} = useTranslation('reports');
@@ -52,12 +55,12 @@ export function MonthCard({
       <MonthCalendar
         month={date}
         onMonthChange={firstDay =>
-          onDateChange(
+          onMonthChange(
             firstDay === getMonthRange().from ? getToday() : firstDay,
           )
         }
         selectedDate={date}
-        onSelect={onDateChange}
+        onSelect={onSelect}
         getDayDetails={day => {
           const total = totals?.find(candidate => candidate.date === day);
           return total && getDayDetails(total);

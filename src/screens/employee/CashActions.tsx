@@ -1,19 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 import type {EmployeeDashboardResponse} from '../../api';
 import {
   Banner,
-  Card,
   IconAvatar,
   ListRow,
   RowGroup,
-  TextLink,
+  SettingsRow,
   type Action,
 } from '../../components';
-import {spacing} from '../../theme';
 import {formatMoney, parseApiAmount} from '../../utils';
 
 /** The low-balance warning, and either the open cash request or the way to make one. */
@@ -55,28 +52,10 @@ export function CashActions({
         </RowGroup>
       )}
       {!isLowBalance && !request && (
-        <Card style={styles.links}>
-          <View style={styles.link}>
-            <TextLink {...requestAction} icon="hand-coin-outline" />
-          </View>
-          <View style={styles.link}>
-            <TextLink
-              icon="file-document-outline"
-              label={t('home.statement')}
-              onPress={() => navigate('Statement', {})}
-            />
-          </View>
-        </Card>
+        <RowGroup>
+          <SettingsRow {...requestAction} icon="hand-coin-outline" />
+        </RowGroup>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  links: {
-    flexDirection: 'row',
-    paddingVertical: 0,
-    paddingHorizontal: spacing.sm,
-  },
-  link: {flex: 1},
-});

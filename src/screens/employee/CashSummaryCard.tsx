@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -12,6 +13,7 @@ export function CashSummaryCard({
   dashboard: EmployeeDashboardResponse;
 }): ReactElement {
   const {t} = useTranslation('expense');
+  const {navigate} = useNavigation();
   const balance = parseApiAmount(dashboard.balance);
   const balanceAfterSync = useBalanceAfterSync() ?? balance;
   const month = formatDateWithTemplate(dashboard.month_start, 'MMM');
@@ -43,6 +45,11 @@ export function CashSummaryCard({
           : undefined
       }
       stats={stats}
+      action={{
+        icon: 'file-document-outline',
+        label: t('home.statement'),
+        onPress: () => navigate('Statement', {}),
+      }}
     />
   );
 }

@@ -103,6 +103,18 @@ test.each([true, false])(
   },
 );
 
+test.each([
+  ['a sufficient balance', {}],
+  ['a low balance', {is_low_balance: true}],
+  ['an open cash request', {open_cash_request: buildCashRequest()}],
+])('links to the statement with %s', async (_, dashboard) => {
+  await renderHome({dashboard});
+
+  await pressButton('Statement');
+
+  await waitForRoute('Statement');
+});
+
 test('opens an open cash request', async () => {
   await renderHome({dashboard: {open_cash_request: buildCashRequest()}});
 

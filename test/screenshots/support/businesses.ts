@@ -31,6 +31,14 @@ export async function loadDemoBusiness(): Promise<Business> {
   };
 }
 
+/** Returns the latest date with a materials expense. Early in a month, it is in the previous one. */
+export async function getLatestMaterialsDate({admin, employee}: Business) {
+  const {data} = await admin.api.get('/expenses', {
+    params: {member: employee.id, category: 'materials', limit: 1},
+  });
+  return data.items[0].date as string;
+}
+
 const LONG_TEXT =
   'Armoured copper cable, distribution boards and earthing plates for the third and fourth floors, bought from the wholesale market because our usual supplier was closed for the whole festival week';
 const CATEGORIES: Category[] = [
