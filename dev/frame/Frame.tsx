@@ -1,5 +1,6 @@
 import {useReducer, type ReactElement} from 'react';
 
+import iconUrl from '../../assets/icon.svg';
 import {DemoLogins} from './DemoLogins';
 import './frame.css';
 import {RecordedPushes} from './RecordedPushes';
@@ -12,7 +13,14 @@ export default function Frame(): ReactElement {
         <iframe key={launchCount} title="Rokad" src="/" />
       </div>
       <aside>
-        <h1>Rokad preview</h1>
+        <header>
+          <img src={iconUrl} alt="" />
+          <h1>Rokad preview</h1>
+        </header>
+        <p>
+          The phone app in a browser, with a demo business that hands cash to
+          its staff. Files stand in for the camera.
+        </p>
         <DemoLogins onSignIn={relaunchApp} />
         <RecordedPushes />
       </aside>

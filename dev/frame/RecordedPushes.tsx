@@ -23,7 +23,7 @@ export function RecordedPushes(): ReactElement {
       {[...pushes].reverse().map(({title, body, ref}) => (
         <button key={ref.notificationId} onClick={() => tapAlert(ref)}>
           <strong>{title}</strong>
-          {body}
+          <span>{body}</span>
         </button>
       ))}
     </section>

@@ -40,8 +40,17 @@ strong {
   font-family: Inter-SemiBold, sans-serif;
   font-weight: normal;
 }
+header {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+header img {
+  width: 44px;
+  border-radius: 12px;
+}
 h1 {
-  margin-top: 0;
+  margin: 0;
   font-size: 22px;
 }
 h2 {
@@ -65,6 +74,13 @@ button {
   font: inherit;
   text-align: left;
   cursor: pointer;
+}
+button span {
+  color: light-dark(#555b66, #a6acb8);
+}
+button[aria-busy='true'] {
+  opacity: 0.6;
+  cursor: progress;
 }
 button:hover {
   border-color: currentcolor;

@@ -5,6 +5,7 @@ import type {Platform} from '../../src/platform';
 import {SERVER_URL} from '../serverUrl';
 import {createBilling} from './billing';
 import {connectivity} from './connectivity';
+import {NO_DEFAULT_SERVER_STORAGE_KEY} from './defaultServer';
 import {files, sharing} from './files';
 import {permissions} from './permissions';
 import {photoLoader, photoPicker, photoResizer} from './photos';
@@ -19,7 +20,9 @@ export const browserPlatform: Platform = {
   appInfo: {
     version,
     devicePlatform: 'android',
-    defaultServerUrl: SERVER_URL,
+    defaultServerUrl: localStorage.getItem(NO_DEFAULT_SERVER_STORAGE_KEY)
+      ? ''
+      : SERVER_URL,
     allowsHttp: true,
   },
   billing: createBilling(),

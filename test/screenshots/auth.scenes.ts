@@ -1,3 +1,4 @@
+import {NO_DEFAULT_SERVER_STORAGE_KEY} from '../../dev/platform/defaultServer';
 import type {AccountResponse} from '../../src/api/generated';
 import {buildDeletionRequest} from '../factories';
 import {createEmail, expect, scene, signIn, type SceneContext} from './support';
@@ -60,6 +61,15 @@ scene('auth/code-error', async context => {
   await context.network.failRequests('POST /auth/verify');
   await enterCode(context, '482193');
   await expect(context.page.getByRole('alert')).toBeVisible();
+});
+
+scene('auth/no-server', async ({page, openApp, t}) => {
+  await page.addInitScript(
+    key => localStorage.setItem(key, 'on'),
+    NO_DEFAULT_SERVER_STORAGE_KEY,
+  );
+  await openApp(null);
+  await expect(page.getByText(t('auth:server.missingTitle'))).toBeVisible();
 });
 
 scene('auth/server-address-validation', async context => {
