@@ -14,6 +14,7 @@ import type {Action} from '../basics/Button';
 import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {TextLink} from '../basics/TextLink';
+import {useIsLargeText} from '../basics/useIsLargeText';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   primary: 'information-outline',
@@ -40,8 +41,14 @@ export function Banner({
 }: BannerProps): ReactElement {
   const {colors} = useTheme().theme;
   const {foreground, background} = TONE_COLORS[tone];
+  const isStacked = useIsLargeText();
   return (
-    <View style={[styles.banner, {backgroundColor: colors[background]}]}>
+    <View
+      style={[
+        styles.banner,
+        isStacked && styles.stacked,
+        {backgroundColor: colors[background]},
+      ]}>
       <Icon name={icon} size={22} color={foreground} />
       <View accessible role="alert" aria-live="polite" style={styles.body}>
         {title !== undefined && (
@@ -52,7 +59,11 @@ export function Banner({
         <Text color={foreground}>{message}</Text>
       </View>
       {action && (
-        <TextLink {...action} color={foreground} style={styles.action} />
+        <TextLink
+          {...action}
+          color={foreground}
+          style={isStacked ? styles.stackedAction : styles.action}
+        />
       )}
     </View>
   );
@@ -80,4 +91,10 @@ const styles = StyleSheet.create({
   },
   body: {flex: 1, paddingVertical: spacing.md},
   action: {maxWidth: '40%'},
+  stacked: {flexWrap: 'wrap', rowGap: 0},
+  stackedAction: {
+    width: '100%',
+    justifyContent: 'flex-end',
+    marginBottom: spacing.xs,
+  },
 });

@@ -3,6 +3,9 @@ import {StyleSheet, View} from 'react-native';
 
 import {spacing, type ColorName} from '../../theme';
 import {Text} from '../basics/Text';
+import {useIsLargeText} from '../basics/useIsLargeText';
+
+const LARGE_TEXT_COLUMN_COUNT = 2;
 
 export interface Stat {
   label: string;
@@ -20,7 +23,8 @@ export function StatRow({
   stats,
   isOnPrimary = false,
 }: StatRowProps): ReactElement {
-  const minWidth = `${100 / stats.length - 1}%` as const;
+  const columnCount = useIsLargeText() ? LARGE_TEXT_COLUMN_COUNT : stats.length;
+  const minWidth = `${100 / columnCount - 1}%` as const;
   return (
     <View style={styles.row}>
       {stats.map(({label, value, color}) => (

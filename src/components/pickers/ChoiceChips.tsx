@@ -7,8 +7,9 @@ import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 import type {Option} from './OptionSheet';
 
-/** A 360 pt phone fits three columns at the default font scale. */
-const WINDOW_WIDTH_PER_COLUMN = 120;
+// A 360 pt phone fits three columns at the default font scale. Only the label scales.
+const COLUMN_LABEL_WIDTH = 70;
+const COLUMN_FIXED_WIDTH = 50;
 
 interface ChoiceChipsProps<Value> {
   /** Names the group for screen readers. */
@@ -30,7 +31,8 @@ export function ChoiceChips<Value extends string | number>({
   const styles = useStyles();
   const {width, fontScale} = useWindowDimensions();
   const maxColumnCount =
-    Math.floor(width / (WINDOW_WIDTH_PER_COLUMN * fontScale)) || 1;
+    Math.floor(width / (COLUMN_FIXED_WIDTH + COLUMN_LABEL_WIDTH * fontScale)) ||
+    1;
   const columnStyle =
     columnCount === undefined
       ? undefined

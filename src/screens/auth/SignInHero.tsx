@@ -6,6 +6,8 @@ import {Icon, Text} from '../../components';
 import {makeStyles, spacing} from '../../theme';
 
 const WINDOW_HEIGHT_FRACTION = 0.29;
+/** A larger tagline would push the form off the screen. */
+const MAX_TAGLINE_SCALE = 1.25;
 
 export function SignInHero(): ReactElement {
   const {t} = useTranslation(['auth', 'common']);
@@ -16,10 +18,17 @@ export function SignInHero(): ReactElement {
       <View style={styles.logo}>
         <Icon name="currency-inr" size={36} color="primary" />
       </View>
-      <Text role="heading" variant="balance" color="onPrimary">
+      <Text
+        role="heading"
+        variant="balance"
+        color="onPrimary"
+        allowFontScaling={false}>
         {t('common:appName')}
       </Text>
-      <Text variant="input" color="onPrimary">
+      <Text
+        variant="input"
+        color="onPrimary"
+        maxFontSizeMultiplier={MAX_TAGLINE_SCALE}>
         {t('tagline')}
       </Text>
     </View>
