@@ -15,8 +15,11 @@ import {
 } from './dates';
 
 dayjs.extend(updateLocale);
-// Hindi month abbreviations are uncommon, and the full names are about as wide.
-dayjs.updateLocale('hi', {monthsShort: hindiLocale.months});
+// Hindi readers rarely see abbreviated months or one-letter weekdays, and the names are short.
+dayjs.updateLocale('hi', {
+  monthsShort: hindiLocale.months,
+  weekdaysMin: hindiLocale.weekdaysShort,
+});
 
 /** Formats `date` with a Day.js template in the current language. */
 export function formatDateWithTemplate(

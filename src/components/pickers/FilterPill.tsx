@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {makeStyles, radius, sizes, spacing} from '../../theme';
 import type {Action} from '../basics/Button';
@@ -39,30 +39,37 @@ export function FilterPill({
   );
 }
 
+/** One row that scrolls to the screen's edges, so that filters leave room for their result. */
 export function FilterBar({children}: {children: ReactNode}): ReactElement {
   const styles = useStyles();
-  return <View style={styles.bar}>{children}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      // The pills' sheets are descendants, and the default would consume a tap after a search.
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.pills}>
+      {children}
+    </ScrollView>
+  );
 }
 
 const useStyles = makeStyles(({colors}) => ({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    marginVertical: -6,
-  },
+  bar: {flexGrow: 0, marginVertical: -6, marginHorizontal: -spacing.md},
+  pills: {columnGap: 6, paddingHorizontal: spacing.md},
   target: {
     minHeight: sizes.touchTarget,
-    maxWidth: '100%',
+    maxWidth: 280,
     justifyContent: 'center',
   },
   pill: {
     minHeight: 34,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: 2,
     paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
+    paddingRight: 6,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.divider,

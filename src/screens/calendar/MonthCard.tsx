@@ -24,10 +24,10 @@ function MonthTotals({totals}: {totals: DailyTotal[]}): ReactElement {
   return (
     <>
       <Text variant="caption" weight="SemiBold" color="success">
-        + {t('given', {amount: formatMoney(given)})}
+        {t('given', {amount: formatMoney(given, {showPlus: true})})}
       </Text>
       <Text variant="caption" weight="SemiBold" color="danger">
-        − {t('spent', {amount: formatMoney(spent)})}
+        {t('spent', {amount: formatMoney(-spent)})}
       </Text>
     </>
   );

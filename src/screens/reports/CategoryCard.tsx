@@ -11,8 +11,8 @@ import type {ReportBreakdown} from './reportBreakdown';
 import {REPORT_STATUSES} from './reportFilters';
 import {TotalCell} from './TotalCell';
 
-/** With less room beside the donut, the legend moves below it. */
-const MIN_LEGEND_WIDTH = 156;
+/** On a narrower screen, the legend beside the donut has one column instead of two. */
+const MIN_TWO_COLUMN_WIDTH = 375;
 
 interface CategoryCardProps {
   breakdown: ReportBreakdown;
@@ -28,7 +28,8 @@ export function CategoryCard({
   onPressStatus,
 }: CategoryCardProps): ReactElement {
   const {t} = useTranslation(['reports', 'common']);
-  const flexBasis = MIN_LEGEND_WIDTH * useWindowDimensions().fontScale;
+  const {width, fontScale} = useWindowDimensions();
+  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
   const orderedTotals = REPORT_STATUSES.flatMap(status =>
     statusTotals.filter(group => group.status === status && group.count > 0),
   );
@@ -40,7 +41,7 @@ export function CategoryCard({
           breakdown={breakdown}
           onPressCategory={onPressCategory}
         />
-        <View style={[styles.legend, {flexBasis}]}>
+        <View style={[styles.legend, hasTwoColumns && styles.twoColumns]}>
           {breakdown.categories.map(({category, amount}) => (
             <TotalCell
               key={category}
@@ -83,13 +84,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     rowGap: spacing.sm,
   },
-  legend: {
-    marginRight: -spacing.md,
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-  },
+  legend: {flexGrow: 1, marginRight: -spacing.md},
+  twoColumns: {flexBasis: 0, flexDirection: 'row', flexWrap: 'wrap'},
   spread: {justifyContent: 'space-between'},
   statuses: {
     marginRight: -spacing.md,
