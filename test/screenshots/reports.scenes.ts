@@ -200,9 +200,8 @@ scene('reports/statement-everyone', async context => {
 scene('reports/statement-employees', async context => {
   await openStatement(context);
   await context.page
-    .getByTestId('statement-row')
-    .last()
-    .scrollIntoViewIfNeeded();
+    .getByText(context.t('reports:statement.employees'))
+    .evaluate(heading => heading.scrollIntoView());
 });
 
 scene('reports/statement-own', async ({page, business, openApp, t}) => {

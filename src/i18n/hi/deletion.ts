@@ -43,7 +43,7 @@ export const deletion: typeof english = {
   },
   warnings: {
     held: 'आपके पास अभी {{amount}} हैं। पहले इन्हें एडमिन को लौटा दें।',
-    owed: 'बिज़नेस को आपको {{amount}} देने हैं। पहले इन्हें ले लें।',
+    owed: 'बिज़नेस को आपके {{amount}} देने हैं। पहले इन्हें ले लें।',
     teamHolds: 'आपकी टीम के पास अभी {{amount}} हैं।',
     teamOwed: 'आपको अपनी टीम को अभी {{amount}} देने हैं।',
     drafts_one:

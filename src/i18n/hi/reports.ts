@@ -41,13 +41,13 @@ export const reports: typeof english = {
     back: 'रिपोर्ट पर लौटें',
   },
   export: {
-    workbook: 'Excel में निकालें',
+    workbook: 'Excel फ़ाइल बनाएँ',
     bills: 'बिल डाउनलोड करें',
     billsDescription: 'इस रिपोर्ट के बिलों की फ़ोटो, एक ZIP फ़ाइल में',
     limits:
-      'फ़ाइल निकालने के लिए इंटरनेट चाहिए। एक फ़ाइल में 30,000 खर्च या 2,000 बिल फ़ोटो तक आते हैं।',
-    offline: 'फ़ाइल निकालने के लिए इंटरनेट चाहिए',
-    failed: 'फ़ाइल नहीं निकल सकी, फिर कोशिश करें',
+      'फ़ाइल बनाने के लिए इंटरनेट चाहिए। एक फ़ाइल में 30,000 खर्च या 2,000 बिल फ़ोटो तक आते हैं।',
+    offline: 'फ़ाइल बनाने के लिए इंटरनेट चाहिए',
+    failed: 'फ़ाइल नहीं बन सकी, फिर कोशिश करें',
   },
   statement: {
     link: 'हिसाब',
@@ -59,8 +59,8 @@ export const reports: typeof english = {
     spentDescription: 'जाँच बाकी और मंज़ूर खर्च',
     current: 'अभी बचा',
     closing: 'आखिर में बचा',
-    owedToYou: 'बिज़नेस को आपको {{amount}} देने हैं',
-    owedToEmployee: 'बिज़नेस को इन्हें {{amount}} देने हैं',
+    owedToYou: 'बिज़नेस को आपके {{amount}} देने हैं',
+    owedToEmployee: 'बिज़नेस को इनके {{amount}} देने हैं',
     wasOwed: '{{date}} को बिज़नेस पर {{amount}} बाकी थे',
     employees: 'किसके पास कितना बचा',
     givenAndSpent: 'दिया {{given}} · खर्च {{spent}}',
