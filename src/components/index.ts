@@ -1,6 +1,6 @@
 export {Avatar, CategoryIcon, IconAvatar} from './basics/Avatar';
 export {Badge, StatusBadge} from './basics/Badge';
-export {Button, type Action, type ButtonProps} from './basics/Button';
+export {Button, type Action} from './basics/Button';
 export {ButtonRow} from './basics/ButtonRow';
 export {Card} from './basics/Card';
 export {Divider} from './basics/Divider';
@@ -14,7 +14,7 @@ export {useIsLargeText} from './basics/useIsLargeText';
 export {useSingleFlight} from './basics/useSingleFlight';
 
 export {Banner, OfflineBanner} from './feedback/Banner';
-export {EmptyState, ErrorState} from './feedback/EmptyState';
+export {EmptyState} from './feedback/EmptyState';
 export {
   QueryPlaceholder,
   QueryState,
@@ -29,11 +29,13 @@ export {
 } from './feedback/Skeleton';
 
 export {AmountField} from './fields/AmountField';
+export {EmployeeSearch, MIN_SEARCHABLE_COUNT} from './fields/EmployeeSearch';
 export {FieldError} from './fields/FieldError';
 export {Input} from './fields/Input';
 export {NoteField} from './fields/NoteField';
 export {DateField, SelectField} from './fields/PickerFields';
 export {TextField} from './fields/TextField';
+export type {FieldProps} from './fields/types';
 export {useConfirmDiscard, useDiscardGuard} from './fields/useDiscardGuard';
 
 export {FormScreen} from './layout/FormScreen';
@@ -43,11 +45,13 @@ export {
   type PagedLoadState,
 } from './layout/PagedList';
 export {Screen} from './layout/Screen';
+export {ScreenPlaceholder} from './layout/ScreenPlaceholder';
 export {StackHeader} from './layout/StackHeader';
 export {TabHeader} from './layout/TabHeader';
 
 export {Amount} from './money/Amount';
 export {BalanceCard} from './money/BalanceCard';
+export {LargeAmount} from './money/LargeAmount';
 export {StatRow, type Stat} from './money/StatRow';
 
 export {
@@ -60,7 +64,7 @@ export {ToastProvider, useToast} from './overlays/ToastProvider';
 
 export type {DayDetails} from './pickers/CalendarDay';
 export {ChoiceChips} from './pickers/ChoiceChips';
-export {DateSheet} from './pickers/DateSheet';
+
 export {FilterBar, FilterPill} from './pickers/FilterPill';
 export {MonthCalendar} from './pickers/MonthCalendar';
 export {MonthPicker} from './pickers/MonthPicker';

@@ -8,7 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useGetAdminDashboardQuery, useGetEmployeeDashboardQuery} from '../api';
 import {Icon, type IconName} from '../components';
-import {useMembership} from '../hooks';
+import {useIsSubscriptionRequired, useMembership} from '../hooks';
 import {useLiveUpdates} from '../hooks/useLiveUpdates';
 import {AdminHomeScreen} from '../screens/admin/AdminHomeScreen';
 import {CalendarScreen} from '../screens/calendar/CalendarScreen';
@@ -17,6 +17,7 @@ import {ReportsScreen} from '../screens/reports/ReportsScreen';
 import {ReviewQueueScreen} from '../screens/review/ReviewQueueScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {useTheme} from '../theme';
+import {formatBadgeCount} from '../utils';
 import {TabScreenHeader} from './headers';
 import type {ScreenProps, TabParamList} from './types';
 import {useOpenTappedAlert} from './useOpenTappedAlert';
@@ -24,7 +25,6 @@ import {useOpenTappedAlert} from './useOpenTappedAlert';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const TAB_BAR_HEIGHT = 60;
-const MAX_BADGE_COUNT = 99;
 
 function createIconOption(name: IconName): BottomTabNavigationOptions {
   return {
@@ -65,31 +65,26 @@ function useTabOptions(): (
 export function TabNavigator({navigation}: ScreenProps<'Tabs'>): ReactElement {
   const {t} = useTranslation('navigation');
   const getTabOptions = useTabOptions();
-  const {role, organization} = useMembership();
-  const isAdmin = role === 'admin';
+  const isAdmin = useMembership().role === 'admin';
   const adminDashboard = useGetAdminDashboardQuery(undefined, {skip: !isAdmin});
   const employeeDashboard = useGetEmployeeDashboardQuery(undefined, {
     skip: isAdmin,
   });
   const dashboard = isAdmin ? adminDashboard : employeeDashboard;
   const pendingCount = adminDashboard.data?.pending_count ?? 0;
-  const mustSubscribe =
-    isAdmin &&
-    organization.plan_status === 'expired' &&
-    !organization.is_closing;
+  const isSubscriptionRequired = useIsSubscriptionRequired();
 
   useEffect(() => {
-    if (mustSubscribe) {
+    if (isSubscriptionRequired) {
       navigation.navigate('Subscribe');
     }
-  }, [navigation, mustSubscribe]);
+  }, [navigation, isSubscriptionRequired]);
   useOpenTappedAlert();
   // The home screen's requests go first.
   useLiveUpdates(dashboard.data !== undefined);
 
   const badgeOptions = pendingCount > 0 && {
-    tabBarBadge:
-      pendingCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : pendingCount,
+    tabBarBadge: formatBadgeCount(pendingCount),
     tabBarAccessibilityLabel: t('reviewTabLabel', {pendingCount}),
   };
 

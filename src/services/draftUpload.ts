@@ -65,7 +65,7 @@ export async function uploadDraft(
  * - blocked: the draft is fine, but the session, membership or plan is not
  * - refused: the same draft would be refused again
  */
-export type FailureKind = 'transient' | 'blocked' | 'refused';
+type FailureKind = 'transient' | 'blocked' | 'refused';
 
 const BLOCKED_STATUSES = [401, 402, 403];
 const TRANSIENT_STATUSES = [404, 408, 429];

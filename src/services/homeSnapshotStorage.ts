@@ -16,7 +16,7 @@ const STORAGE_KEY = 'homeSnapshot';
 const FORMAT_VERSION = 1;
 
 /** The last responses behind the home screen, for a launch without a connection. */
-export interface HomeSnapshot {
+interface HomeSnapshot {
   organizationId: string | null;
   account: AccountResponse;
   adminDashboard?: AdminDashboardResponse;

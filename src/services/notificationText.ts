@@ -1,7 +1,7 @@
 import type {NotificationResponse} from '../api';
 import {i18n} from '../i18n';
 import type {alerts} from '../i18n/en/alerts';
-import {formatMoney, parseApiAmount} from '../utils';
+import {formatMemberName, formatMoney, parseApiAmount} from '../utils';
 
 function getMessageKey(
   {type, amount, member_id}: NotificationResponse,
@@ -23,8 +23,8 @@ export function describeNotification(
   const {actor_name, member_name, amount, category, reason} = notification;
   const key = getMessageKey(notification, readerMemberId);
   const body = i18n.t(`alerts:bodies.${key}`, {
-    actor: actor_name,
-    member: member_name,
+    actor: formatMemberName(actor_name),
+    member: formatMemberName(member_name),
     amount:
       amount === null ? '' : formatMoney(Math.abs(parseApiAmount(amount))),
     category: category === null ? '' : i18n.t(`common:category.${category}`),

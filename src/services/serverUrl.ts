@@ -1,4 +1,4 @@
-export type ServerUrlResult =
+type ServerUrlResult =
   {url: string} | {errorCode: 'server_url_invalid' | 'server_url_insecure'};
 
 const SERVER_URL_PATTERN =

@@ -18,7 +18,7 @@ import {refetchEmployeeHome} from './homeSnapshot';
 import type {AppThunk, RootState} from './rootReducer';
 
 /** The first attempt is followed by one retry after each of these delays. */
-export const RETRY_DELAYS_MS = [1000, 2000, 4000];
+const RETRY_DELAYS_MS = [1000, 2000, 4000];
 
 /** The session that a sync pass belongs to. The pass stops when that session ends. */
 interface SyncSession extends DraftOwner {

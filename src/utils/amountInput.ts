@@ -1,7 +1,7 @@
 import {MAX_AMOUNT, parseApiAmount, type Paise} from './money';
 import {normalizeNumericText} from './text';
 
-export type AmountError =
+type AmountError =
   | 'empty'
   | 'notNumeric'
   | 'negative'
@@ -9,7 +9,7 @@ export type AmountError =
   | 'tooManyDecimals'
   | 'tooLarge';
 
-export type AmountParseResult =
+type AmountParseResult =
   {paise: Paise; error?: undefined} | {paise?: undefined; error: AmountError};
 
 const CURRENCY_PREFIX = /^(?:₹|(?:rs|inr|रु|रू)\.?) ?/i;

@@ -2,5 +2,6 @@ export * from './amountInput';
 export * from './dateFormat';
 export * from './dates';
 export * from './fieldRules';
+export * from './memberName';
 export * from './money';
 export * from './text';

@@ -7,6 +7,8 @@ const ZERO_CODE_POINTS = [
 /** Zero-width and text-direction characters, which text pasted from chats and contacts carries. */
 const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 
+const MAX_BADGE_COUNT = 99;
+
 /** Counts code points, as the server does. `String.length` counts an emoji as two. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
@@ -43,4 +45,8 @@ export function joinDetails(
   ...parts: (string | null | undefined | false)[]
 ): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+export function formatBadgeCount(count: number): string {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }

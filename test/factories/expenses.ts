@@ -1,7 +1,6 @@
 import type {
   DuplicateResponse,
   ExpenseDetailResponse,
-  ExpenseDraftResponse,
   ExpenseEntry,
   ExpenseEventResponse,
   ExpenseListItem,
@@ -37,12 +36,6 @@ export const buildPhoto = defineFactory<PhotoResponse>(() => ({
   blob_path: 'photos/bill.jpg',
   width: 1200,
   height: 1600,
-}));
-
-export const buildExpenseDraft = defineFactory<ExpenseDraftResponse>(() => ({
-  ...getExpenseFields(),
-  status: 'draft_local',
-  stored_photo_ids: [],
 }));
 
 export const buildExpenseWrite = defineFactory<ExpenseWriteResponse>(() => ({

@@ -4,7 +4,7 @@ import type {
   StoreReceipt,
 } from '../../src/platform/billing';
 
-export const PRODUCTS: BillingProduct[] = [
+const PRODUCTS: BillingProduct[] = [
   {
     id: 'rokad.monthly',
     title: 'Monthly',

@@ -60,7 +60,7 @@ scene(
 );
 
 for (const [name, fields, titleKey] of [
-  ['plan-expired', {plan_status: 'expired'}, 'members:home.expiredTitle'],
+  ['plan-expired', {plan_status: 'expired'}, 'plan:expired.planTitle'],
   ['closing', {is_closing: true}, 'members:home.closingTitle'],
 ] as const) {
   scene(`admin-home/${name}`, async ({page, business, network, openApp, t}) => {

@@ -137,13 +137,13 @@ scene('correct-cash/cancellation', async context => {
 
 scene('request-cash/form', async ({page, business, openApp, t}) => {
   await openApp(business.employee);
-  await getButton(page, t('expense:home.askForCash')).click();
+  await getButton(page, t('cash:request.action')).click();
   await page.getByRole('radio', {name: '₹2,000'}).click();
   await expect(page.getByText(t('cash:request.hint'))).toBeVisible();
 });
 
 scene('request-cash/open', async ({page, business, openApp, t}) => {
   await openApp(business.owedEmployee);
-  await page.getByText(t('expense:home.requestWaiting')).click();
+  await page.getByText(t('cash:request.waiting')).click();
   await expect(getButton(page, t('cash:request.cancel'))).toBeVisible();
 });

@@ -103,7 +103,7 @@ scene('employee/home-first-cash', async ({page, openApp, t}) => {
   const employee = await addMember(admin);
   await assignCash(admin, employee, {note: 'For the week'});
   await openApp(employee);
-  await expect(getButton(page, t('expense:cashRow.confirm'))).toBeVisible();
+  await expect(getButton(page, t('cash:detail.confirm'))).toBeVisible();
 });
 
 scene(

@@ -26,7 +26,7 @@ import type {Reply} from '../fakes/api';
 import {addDefaultRoutes} from './defaultRoutes';
 import {saveLanguage} from './preferences';
 
-export const SESSION_TOKEN = 'session-token';
+const SESSION_TOKEN = 'session-token';
 
 export interface RenderOptions {
   role?: Role;

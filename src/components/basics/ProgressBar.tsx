@@ -1,40 +1,20 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {makeStyles, radius, useTheme, type ColorName} from '../../theme';
+import {makeStyles, radius} from '../../theme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
   fraction: number;
-  /** Omit it when text beside the bar states the same value. */
-  label?: string;
-  color?: ColorName;
 }
 
-export function ProgressBar({
-  fraction,
-  label,
-  color = 'primary',
-}: ProgressBarProps): ReactElement {
+/** Decorative: the text beside the bar states its value. */
+export function ProgressBar({fraction}: ProgressBarProps): ReactElement {
   const styles = useStyles();
-  const {colors} = useTheme().theme;
   const percent = Math.ceil(Math.min(Math.max(fraction || 0, 0), 1) * 100);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-hidden={label === undefined}
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}>
-      <View
-        style={[
-          styles.fill,
-          {width: `${percent}%`, backgroundColor: colors[color]},
-        ]}
-      />
+    <View aria-hidden style={styles.track}>
+      <View style={[styles.fill, {width: `${percent}%`}]} />
     </View>
   );
 }
@@ -45,5 +25,9 @@ const useStyles = makeStyles(({colors}) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.neutralTint,
   },
-  fill: {height: '100%', borderRadius: radius.pill},
+  fill: {
+    height: '100%',
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
 }));

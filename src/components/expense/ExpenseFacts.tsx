@@ -5,7 +5,12 @@ import {useTranslation} from 'react-i18next';
 import type {ExpenseDetailResponse} from '../../api';
 import {useMembership} from '../../hooks';
 import {CATEGORY_STYLES} from '../../theme';
-import {formatDay, formatMoney, parseApiAmount} from '../../utils';
+import {
+  formatDay,
+  formatMemberName,
+  formatMoney,
+  parseApiAmount,
+} from '../../utils';
 import {Avatar} from '../basics/Avatar';
 import {StatusBadge} from '../basics/Badge';
 import {Amount} from '../money/Amount';
@@ -23,6 +28,7 @@ interface ExpenseProps {
 
 function SummaryRow({expense}: ExpenseProps): ReactElement {
   const {t} = useTranslation('review');
+  const name = formatMemberName(expense.member_name);
   const isOwn = useMembership().id === expense.member_id;
   const balance = parseApiAmount(expense.member_balance);
   const balanceKey = balance < 0 ? 'owed' : 'left';
@@ -30,8 +36,8 @@ function SummaryRow({expense}: ExpenseProps): ReactElement {
   const isLongAmount = formatMoney(expense.amount).length > MAX_FIGURE_LENGTH;
   return (
     <ListRow
-      leading={!isLongAmount && <Avatar name={expense.member_name} />}
-      title={expense.member_name}
+      leading={!isLongAmount && <Avatar name={name} />}
+      title={name}
       subtitle={t(`facts.${isOwn ? 'ownBalance' : 'balance'}.${balanceKey}`, {
         amount: formatMoney(Math.abs(balance)),
       })}

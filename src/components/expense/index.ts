@@ -1,6 +1,6 @@
 export {BillPhotoPager} from './BillPhotoPager';
 export {ExpenseChangeNotice} from './ExpenseChangeNotice';
-export {describeChange, getExpenseChanges} from './expenseChanges';
+export {describeChange} from './expenseChanges';
 export {ExpenseFacts} from './ExpenseFacts';
 export {ExpenseSkeleton} from './ExpenseSkeleton';
 export {ServerPhoto} from './ServerPhoto';

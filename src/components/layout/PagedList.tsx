@@ -40,8 +40,7 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   empty: ReactNode;
   skeleton?: ReactNode;
-  /** Replaces `query.refetch` for pull to refresh, when the header has queries of its own. */
-  onRefresh?: () => unknown;
+
   fab?: Action;
   footer?: ReactNode;
 }
@@ -88,13 +87,13 @@ export function PagedList<Item>({
   header,
   empty,
   skeleton = <RowsSkeleton />,
-  onRefresh = query.refetch,
+
   fab,
   footer,
 }: PagedListProps<Item>): ReactElement {
   const screenStyles = useScreenStyles();
   const bottomInset = useBottomInset();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(query.refetch);
   const entries = createListEntries(query.data ?? [], getKey, getSectionTitle);
   const paddingBottom =
     spacing.md + (footer ? 0 : bottomInset) + (fab ? FAB_CLEARANCE : 0);

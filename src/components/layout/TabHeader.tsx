@@ -4,11 +4,10 @@ import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {makeStyles, radius, sizes, spacing, useTheme} from '../../theme';
+import {formatBadgeCount} from '../../utils';
 import {Icon} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
-
-const MAX_BADGE_COUNT = 99;
 
 interface NotificationBellProps {
   unreadCount: number;
@@ -41,9 +40,7 @@ function NotificationBell({
       {hasUnread && (
         <View style={styles.count}>
           <Text variant="badge" color="onPrimary" allowFontScaling={false}>
-            {unreadCount > MAX_BADGE_COUNT
-              ? `${MAX_BADGE_COUNT}+`
-              : unreadCount}
+            {formatBadgeCount(unreadCount)}
           </Text>
         </View>
       )}

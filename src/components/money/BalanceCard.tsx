@@ -1,17 +1,16 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {makeStyles, spacing, useTheme} from '../../theme';
-import {convertToPaise, formatMoney, type Paise} from '../../utils';
+import {makeStyles, spacing} from '../../theme';
+import {convertToPaise, type Paise} from '../../utils';
 import type {Action} from '../basics/Button';
 import {Card} from '../basics/Card';
 import {Divider} from '../basics/Divider';
 import {Text} from '../basics/Text';
 import {TextLink} from '../basics/TextLink';
 import {useIsLargeText} from '../basics/useIsLargeText';
-import {Amount} from './Amount';
+import {LargeAmount} from './LargeAmount';
 import {StatRow, type Stat} from './StatRow';
-import {useFittingFontSize} from './useFittingFontSize';
 
 interface BalanceCardProps {
   label: string;
@@ -35,11 +34,7 @@ export function BalanceCard({
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const isNegative = convertToPaise(amount) < 0;
-  const {typography} = useTheme().theme;
-  const fontSize = useFittingFontSize(
-    formatMoney(amount),
-    typography.variants.balance.fontSize,
-  );
+
   const figureColor = isNegative ? 'danger' : 'onPrimary';
   return (
     <Card style={!isNegative && styles.filled}>
@@ -49,12 +44,7 @@ export function BalanceCard({
           color={isNegative ? 'textSecondary' : 'onPrimary'}>
           {label}
         </Text>
-        <Amount
-          style={{fontSize}}
-          value={amount}
-          variant="balance"
-          color={figureColor}
-        />
+        <LargeAmount value={amount} color={figureColor} />
         {caption !== undefined && <Text color={figureColor}>{caption}</Text>}
       </View>
       {action && (

@@ -6,8 +6,7 @@ import {MonthCalendar} from './MonthCalendar';
 
 interface DatePickerProps {
   value: CalendarDate;
-  minDate?: CalendarDate;
-  maxDate?: CalendarDate;
+
   onSelect: (date: CalendarDate) => void;
 }
 

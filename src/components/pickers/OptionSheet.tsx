@@ -12,12 +12,11 @@ export interface Option<Value> {
   label: string;
   description?: string;
   icon?: IconName;
-  isDestructive?: boolean;
 }
 
 interface OptionRowProps extends Omit<Option<unknown>, 'value'> {
-  role: 'radio' | 'checkbox' | 'button';
-  isSelected?: boolean;
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
   onPress: () => void;
 }
 
@@ -25,17 +24,15 @@ export function OptionRow({
   label,
   description,
   icon,
-  isDestructive,
   role,
-  isSelected = false,
+  isSelected,
   onPress,
 }: OptionRowProps): ReactElement {
-  const selectedColor = isSelected ? 'link' : undefined;
-  const color = isDestructive ? 'danger' : selectedColor;
+  const color = isSelected ? 'link' : undefined;
   return (
     <Touchable
       role={role}
-      aria-checked={role === 'button' ? undefined : isSelected}
+      aria-checked={isSelected}
       onPress={onPress}
       style={styles.row}>
       {icon && <Icon name={icon} size={22} color={color} />}
@@ -56,7 +53,7 @@ export function OptionRow({
       {role === 'checkbox' && (
         <Icon
           name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          color={selectedColor}
+          color={color}
         />
       )}
     </Touchable>
@@ -66,8 +63,7 @@ export function OptionRow({
 interface OptionSheetProps<Value> extends SheetControlProps {
   title: string;
   options: readonly Option<Value>[];
-  /** Omit it for a menu of actions. */
-  selectedValue?: Value;
+  selectedValue: Value;
   onSelect: (value: Value) => void;
   footer?: ReactNode;
 }
@@ -86,7 +82,7 @@ export function OptionSheet<Value extends string | null>({
           <OptionRow
             key={String(value)}
             {...option}
-            role={selectedValue === undefined ? 'button' : 'radio'}
+            role="radio"
             isSelected={value === selectedValue}
             onPress={() => {
               sheetProps.onClose();

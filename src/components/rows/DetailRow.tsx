@@ -7,7 +7,7 @@ import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 
-export interface DetailRowProps {
+interface DetailRowProps {
   label: string;
   value?: string;
   icon?: IconName;

@@ -2,10 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useConfirmCashAssignmentMutation, type CashEntry} from '../../api';
-import {useRunAction} from '../../hooks';
-import {formatMoney, joinDetails, parseApiAmount} from '../../utils';
+import {type CashEntry} from '../../api';
+import {
+  formatMemberName,
+  formatMoney,
+  joinDetails,
+  parseApiAmount,
+} from '../../utils';
 import {Amount, Badge, IconAvatar, ListRow} from '..';
+import {isUnconfirmed, useConfirmReceipt} from './cashReceipt';
 import {RowFooter} from './RowFooter';
 import {useIsEmployee} from './useIsEmployee';
 
@@ -15,23 +20,14 @@ interface CashRowProps {
 }
 
 function ConfirmReceiptAction({cash}: {cash: CashEntry}): ReactElement {
-  const {t} = useTranslation('expense');
-  const runAction = useRunAction();
-  const [confirmCashAssignment] = useConfirmCashAssignmentMutation();
-
-  function confirmReceipt(): Promise<boolean> {
-    const request = confirmCashAssignment({
-      cashAssignmentId: cash.id,
-      cashConfirmation: {expected_amount: cash.amount},
-    });
-    return runAction(request.unwrap(), t('cashRow.confirmSuccess'));
-  }
+  const {t} = useTranslation('cash');
+  const confirmReceipt = useConfirmReceipt(cash);
 
   return (
     <RowFooter
       action={{
         icon: 'check-circle-outline',
-        label: t('cashRow.confirm'),
+        label: t('detail.confirm'),
         onPress: confirmReceipt,
       }}
     />
@@ -39,17 +35,17 @@ function ConfirmReceiptAction({cash}: {cash: CashEntry}): ReactElement {
 }
 
 function CashBadge({cash}: {cash: CashEntry}): ReactElement | null {
-  const {t} = useTranslation('expense');
+  const {t} = useTranslation('cash');
   if (parseApiAmount(cash.amount) === 0) {
-    return <Badge label={t('cashRow.cancelled')} tone="neutral" icon="close" />;
+    return <Badge label={t('detail.cancelled')} tone="neutral" icon="close" />;
   }
   if (cash.kind === 'return') {
     return null;
   }
   return cash.confirmed_at ? (
-    <Badge label={t('cashRow.received')} tone="success" icon="check" />
+    <Badge label={t('detail.received')} tone="success" icon="check" />
   ) : (
-    <Badge label={t('cashRow.unconfirmed')} tone="neutral" />
+    <Badge label={t('detail.unconfirmed')} tone="neutral" />
   );
 }
 
@@ -57,24 +53,23 @@ export const CashRow = memo(function CashRowContent({
   cash,
   showMemberName,
 }: CashRowProps): ReactElement {
-  const {t} = useTranslation('expense');
+  const {t} = useTranslation('cash');
   const {navigate} = useNavigation();
   const isEmployee = useIsEmployee();
   const isAssignment = cash.kind === 'assignment';
   const amount = Math.abs(parseApiAmount(cash.amount));
   const originalAmount = Math.abs(parseApiAmount(cash.original_amount));
-  const canConfirm =
-    isEmployee && isAssignment && amount > 0 && !cash.confirmed_at;
+  const canConfirm = isEmployee && isUnconfirmed(cash);
 
   return (
     <>
       <ListRow
         testID="cash-row"
-        title={t(`cashRow.${cash.kind}`)}
+        title={t(`detail.kind.${cash.kind}`)}
         subtitle={joinDetails(
-          showMemberName && cash.member_name,
+          showMemberName && formatMemberName(cash.member_name),
           amount !== originalAmount &&
-            t('cashRow.corrected', {amount: formatMoney(originalAmount)}),
+            t('detail.corrected', {amount: formatMoney(originalAmount)}),
           cash.note,
         )}
         leading={

@@ -3,7 +3,7 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {ExpenseListItem} from '../../api';
-import {joinDetails} from '../../utils';
+import {formatMemberName, joinDetails} from '../../utils';
 import {
   Amount,
   CategoryIcon,
@@ -82,7 +82,7 @@ export const ExpenseRow = memo(function ExpenseRowContent({
     testID: 'expense-row',
     title: note || categoryName,
     subtitle: joinDetails(
-      showMemberName && expense.member_name,
+      showMemberName && formatMemberName(expense.member_name),
       rejectReason || joinDetails(!!note && categoryName, expense.site_name),
     ),
     leading: <CategoryIcon category={category} />,

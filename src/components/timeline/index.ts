@@ -1,3 +1,4 @@
+export {isUnconfirmed, useConfirmReceipt} from './cashReceipt';
 export {DraftBadge} from './DraftRow';
 export {ExpenseRow} from './ExpenseRow';
 export {isCountedAsSpent, isExpenseEditable} from './expenseStatus';

@@ -33,6 +33,7 @@ export const cash = {
     receivedAt: 'Confirmed',
     unconfirmed: 'Not confirmed',
     cancelled: 'Cancelled',
+    corrected: 'Corrected from {{amount}}',
     originalAmount: 'First recorded as {{amount}}',
     corrections: 'Corrections',
     correction: '{{previousAmount}} changed to {{amount}}',

@@ -21,7 +21,6 @@ export const deletion = {
     meanwhile:
       'Your team has no access. Until it is deleted you can read, export and cancel.',
     typeName: 'To confirm, type "{{business}}".',
-    nameLabel: 'Business name',
     submit: 'Close business',
   },
   removed: {

@@ -5,8 +5,6 @@ export const members = {
     owedToStaff: 'You owe staff',
     toReview: 'To review',
     trial: 'Trial',
-    trialDays_one: '{{count}} day left',
-    trialDays_other: '{{count}} days left',
     plan: 'Plan',
     planStatus: {active: 'Active', expired: 'Ended'},
     review_one: '{{count}} expense to review',
@@ -20,9 +18,7 @@ export const members = {
     clearSearch: 'Clear search',
     noMatchTitle: 'Nobody has that name',
     noMatchMessage: 'Check the spelling, or type less of the name.',
-    expiredTitle: 'Your plan has ended',
     expiredMessage: 'You can still see and export everything.',
-    subscribe: 'Subscribe',
     closingTitle: 'This business is being closed',
     closingMessage: 'You can see and export records, but not change them.',
     closingDetails: 'Details',
@@ -121,7 +117,6 @@ export const members = {
     title: 'Asked to delete their data',
     message:
       'Their name, notes and bill photos will be deleted by {{date}}. The amounts stay.',
-    downloadBills: 'Download bills',
   },
   admins: {
     explanation: 'Every admin can give cash, review expenses and export.',

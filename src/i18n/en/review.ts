@@ -1,7 +1,6 @@
 export const review = {
   offline: 'Review needs a connection.',
   planExpired: 'Your plan has ended. Subscribe to review expenses.',
-  subscribe: 'Subscribe',
   photos: {
     thumbnail: 'Bill photo',
     open: 'Open bill photo {{position}} of {{total}}',
@@ -105,7 +104,6 @@ export const review = {
     noLongerMatching: 'These two are no longer flagged as duplicates.',
     current: 'This expense',
     other: 'Other expense',
-    employee: 'Employee',
     added: 'Added',
     same: 'Same',
     reviewCurrent: 'Review this',

@@ -35,6 +35,7 @@ export const cash: typeof english = {
     receivedAt: 'पुष्टि की',
     unconfirmed: 'पुष्टि बाकी',
     cancelled: 'रद्द',
+    corrected: '{{amount}} से सुधारा',
     originalAmount: 'पहले {{amount}} दर्ज थे',
     corrections: 'सुधार',
     correction: '{{previousAmount}} से बदलकर {{amount}}',

@@ -23,7 +23,6 @@ export const deletion: typeof english = {
     meanwhile:
       'टीम के खाते बंद हैं। मिटने तक आप रिकॉर्ड देख सकते हैं, डाउनलोड कर सकते हैं और इसे रद्द कर सकते हैं।',
     typeName: 'पक्का करने के लिए "{{business}}" लिखें।',
-    nameLabel: 'बिज़नेस का नाम',
     submit: 'बिज़नेस बंद करें',
   },
   removed: {

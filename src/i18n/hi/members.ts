@@ -7,8 +7,6 @@ export const members: typeof english = {
     owedToStaff: 'स्टाफ़ को देना है',
     toReview: 'जाँच बाकी',
     trial: 'ट्रायल',
-    trialDays_one: '{{count}} दिन बाकी',
-    trialDays_other: '{{count}} दिन बाकी',
     plan: 'प्लान',
     planStatus: {active: 'चालू', expired: 'खत्म'},
     review_one: '{{count}} खर्च की जाँच बाकी',
@@ -21,9 +19,7 @@ export const members: typeof english = {
     clearSearch: 'खोज हटाएँ',
     noMatchTitle: 'इस नाम का कोई नहीं है',
     noMatchMessage: 'नाम दोबारा देखें, या उसका कुछ हिस्सा ही लिखें।',
-    expiredTitle: 'आपका प्लान खत्म हो गया है',
     expiredMessage: 'आप अब भी सब कुछ देख और एक्सपोर्ट कर सकते हैं।',
-    subscribe: 'प्लान लें',
     closingTitle: 'यह बिज़नेस बंद किया जा रहा है',
     closingMessage: 'आप रिकॉर्ड देख और एक्सपोर्ट कर सकते हैं, बदल नहीं सकते।',
     closingDetails: 'जानकारी',
@@ -119,7 +115,6 @@ export const members: typeof english = {
     title: 'डेटा मिटाने का अनुरोध किया है',
     message:
       'इनका नाम, नोट और बिल की फ़ोटो {{date}} तक मिटा दिए जाएँगे। रकम दर्ज रहेगी।',
-    downloadBills: 'बिल डाउनलोड करें',
   },
   admins: {
     explanation: 'हर एडमिन कैश दे सकता है, खर्च जाँच सकता है और एक्सपोर्ट कर सकता है।',

@@ -3,7 +3,6 @@ import type {review as english} from '../en/review';
 export const review: typeof english = {
   offline: 'जाँच के लिए इंटरनेट चाहिए।',
   planExpired: 'आपका प्लान खत्म हो गया है। खर्च जाँचने के लिए प्लान लें।',
-  subscribe: 'प्लान लें',
   photos: {
     thumbnail: 'बिल की फ़ोटो',
     open: 'बिल की फ़ोटो खोलें, {{total}} में से {{position}}',
@@ -106,7 +105,6 @@ export const review: typeof english = {
     noLongerMatching: 'ये दोनों खर्च अब एक जैसे नहीं माने जा रहे।',
     current: 'यह खर्च',
     other: 'दूसरा खर्च',
-    employee: 'कर्मचारी',
     added: 'कब जोड़ा',
     same: 'एक जैसा',
     reviewCurrent: 'इसे जाँचें',

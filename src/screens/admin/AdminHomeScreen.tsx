@@ -5,21 +5,23 @@ import {useTranslation} from 'react-i18next';
 import {useGetAdminDashboardQuery} from '../../api';
 import {
   CardSkeleton,
+  EmployeeSearch,
   EmptyState,
+  MIN_SEARCHABLE_COUNT,
   PagedList,
   RowsSkeleton,
   SectionHeader,
   type Action,
 } from '../../components';
-import {useLoadState, useMembership} from '../../hooks';
+import {
+  useEmployeeSearch,
+  useLoadState,
+  useMembership,
+  usePlanGuard,
+} from '../../hooks';
 import {BusinessBanner} from './BusinessBanner';
 import {BusinessSummary} from './BusinessSummary';
-import {EmployeeSearch} from './EmployeeSearch';
 import {MemberRow} from './MemberRow';
-import {useEmployeeSearch} from './useEmployeeSearch';
-import {usePlanGuard} from './usePlanGuard';
-
-const MIN_SEARCH_EMPLOYEE_COUNT = 9;
 
 export function AdminHomeScreen(): ReactElement {
   const {t} = useTranslation(['members', 'common']);
@@ -69,8 +71,7 @@ export function AdminHomeScreen(): ReactElement {
               }
             />
           )}
-          {(employeeCount >= MIN_SEARCH_EMPLOYEE_COUNT ||
-            searchText !== '') && (
+          {(employeeCount >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
             <EmployeeSearch value={searchText} onChange={setSearchText} />
           )}
         </>

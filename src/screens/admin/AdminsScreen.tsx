@@ -3,10 +3,9 @@ import {useTranslation} from 'react-i18next';
 
 import {useMembersInfiniteQuery} from '../../api';
 import {Banner, Button, PagedList, RowsSkeleton} from '../../components';
-import {useMembership, usePagedLoadState} from '../../hooks';
+import {useMembership, usePagedLoadState, usePlanGuard} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {MemberRow} from './MemberRow';
-import {usePlanGuard} from './usePlanGuard';
 
 export function AdminsScreen({
   navigation,

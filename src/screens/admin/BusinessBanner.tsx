@@ -7,7 +7,7 @@ import {useMembership} from '../../hooks';
 
 /** Explains why changes are refused: the business is closing, or its plan has expired. */
 export function BusinessBanner(): ReactElement | null {
-  const {t} = useTranslation('members');
+  const {t} = useTranslation(['members', 'plan']);
   const navigation = useNavigation();
   const {organization} = useMembership();
   if (organization.is_closing) {
@@ -27,10 +27,10 @@ export function BusinessBanner(): ReactElement | null {
     return (
       <Banner
         tone="warning"
-        title={t('home.expiredTitle')}
+        title={t('plan:expired.planTitle')}
         message={t('home.expiredMessage')}
         action={{
-          label: t('home.subscribe'),
+          label: t('plan:subscribe'),
           onPress: () => navigation.navigate('Subscribe'),
         }}
       />

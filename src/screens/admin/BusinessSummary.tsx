@@ -24,7 +24,7 @@ export function BusinessSummary({
 }: {
   dashboard: AdminDashboardResponse;
 }): ReactElement {
-  const {t} = useTranslation('members');
+  const {t} = useTranslation(['members', 'plan']);
   const navigation = useNavigation();
   const {plan_status, trial_days_remaining} = useMembership().organization;
 
@@ -32,7 +32,7 @@ export function BusinessSummary({
     plan_status === 'trial'
       ? {
           label: t('home.trial'),
-          value: t('home.trialDays', {count: trial_days_remaining}),
+          value: t('plan:trial.daysLeft', {count: trial_days_remaining}),
         }
       : {label: t('home.plan'), value: t(`home.planStatus.${plan_status}`)};
   // When nothing is owed, "With staff" would only repeat the total.

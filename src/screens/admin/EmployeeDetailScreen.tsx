@@ -1,10 +1,10 @@
-import {useLayoutEffect, type ReactElement} from 'react';
+import {type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useGetMemberQuery, useMemberTimelineInfiniteQuery} from '../../api';
 import {EmptyState, QueryState, Screen} from '../../components';
 import {TimelineList} from '../../components/timeline';
-import {useLoadState, usePagedLoadState} from '../../hooks';
+import {useLoadState, usePagedLoadState, useScreenTitle} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {MemberOverview} from './detail/MemberOverview';
 import {getMemberName} from './memberText';
@@ -12,7 +12,6 @@ import {getMemberName} from './memberText';
 /** Also shows an admin, without the balance and timeline. */
 export function EmployeeDetailScreen({
   route,
-  navigation,
 }: ScreenProps<'EmployeeDetail'>): ReactElement {
   const {memberId} = route.params;
   const {t} = useTranslation('members');
@@ -21,13 +20,7 @@ export function EmployeeDetailScreen({
   const timeline = usePagedLoadState(
     useMemberTimelineInfiniteQuery({memberId}),
   );
-  const title = member && getMemberName(member);
-
-  useLayoutEffect(() => {
-    if (title !== undefined) {
-      navigation.setOptions({title});
-    }
-  }, [navigation, title]);
+  useScreenTitle(member && getMemberName(member));
 
   if (member?.role !== 'employee') {
     return (

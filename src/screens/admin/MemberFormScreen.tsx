@@ -1,5 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
-import {useLayoutEffect, type ReactElement} from 'react';
+import {type ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
@@ -13,11 +12,10 @@ import {
   Card,
   CardSkeleton,
   FormScreen,
-  QueryPlaceholder,
-  Screen,
+  ScreenPlaceholder,
   TextField,
 } from '../../components';
-import {useLoadState, useMembership} from '../../hooks';
+import {useLoadState, useMembership, useScreenTitle} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney, parseAmountInput} from '../../utils';
 import {DeleteMemberButton} from './DeleteMemberButton';
@@ -26,11 +24,6 @@ import {useMemberForm} from './useMemberForm';
 interface MemberFormProps {
   role: Role;
   member?: MemberDetailResponse;
-}
-
-function useScreenTitle(title: string): void {
-  const navigation = useNavigation();
-  useLayoutEffect(() => navigation.setOptions({title}), [navigation, title]);
 }
 
 function MemberForm({role, member}: MemberFormProps): ReactElement {
@@ -120,9 +113,7 @@ function EditMember({memberId}: {memberId: string}): ReactElement {
   return query.data ? (
     <MemberForm role={query.data.role} member={query.data} />
   ) : (
-    <Screen>
-      <QueryPlaceholder query={query} skeleton={<CardSkeleton />} />
-    </Screen>
+    <ScreenPlaceholder query={query} skeleton={<CardSkeleton />} />
   );
 }
 

@@ -2,19 +2,16 @@ import type {MemberResponse} from '../../api';
 import {i18n} from '../../i18n';
 import {
   formatDate,
+  formatMemberName,
   formatMoney,
   getCalendarDate,
   joinDetails,
 } from '../../utils';
 
-/** The stored name of an erased member is English, so it is replaced by a translation. */
 export function getMemberName({name, role, is_erased}: MemberResponse): string {
-  if (!is_erased) {
-    return name;
-  }
-  return role === 'admin'
+  return is_erased && role === 'admin'
     ? i18n.t('members:status.formerAdmin')
-    : i18n.t('members:status.formerEmployee');
+    : formatMemberName(name);
 }
 
 /** The line under an employee's name in the list. */

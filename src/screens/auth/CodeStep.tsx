@@ -1,9 +1,10 @@
-import {useEffect, type ReactElement} from 'react';
+import {type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {getErrorMessage} from '../../api';
 import {Button, Card, FieldError, Text, TextLink} from '../../components';
+import {useBackKey} from '../../hooks';
 import {spacing} from '../../theme';
 import {CodeInput} from './CodeInput';
 import {StepHeading} from './StepHeading';
@@ -19,13 +20,7 @@ export function CodeStep({email, onChangeEmail}: CodeStepProps): ReactElement {
   const entry = useCodeEntry(email);
   const hasError = entry.error !== undefined;
 
-  useEffect(() => {
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      onChangeEmail();
-      return true;
-    });
-    return () => listener.remove();
-  }, [onChangeEmail]);
+  useBackKey(onChangeEmail);
 
   return (
     <Card>

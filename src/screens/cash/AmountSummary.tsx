@@ -1,10 +1,14 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {Amount, Card, IconAvatar, Text, type IconName} from '../../components';
-import {useFittingFontSize} from '../../components/money/useFittingFontSize';
-import {spacing, useTheme, type Tone} from '../../theme';
-import {formatMoney} from '../../utils';
+import {
+  Card,
+  IconAvatar,
+  LargeAmount,
+  Text,
+  type IconName,
+} from '../../components';
+import {spacing, type Tone} from '../../theme';
 
 interface AmountSummaryProps {
   icon: IconName;
@@ -22,18 +26,13 @@ export function AmountSummary({
   amount,
   children,
 }: AmountSummaryProps): ReactElement {
-  const {typography} = useTheme().theme;
-  const fontSize = useFittingFontSize(
-    formatMoney(amount),
-    typography.variants.balance.fontSize,
-  );
   return (
     <Card style={styles.card}>
       <IconAvatar icon={icon} tone={tone} size={56} />
       <Text color="textSecondary" align="center" style={styles.label}>
         {label}
       </Text>
-      <Amount value={amount} variant="balance" style={{fontSize}} />
+      <LargeAmount value={amount} />
       {children}
     </Card>
   );

@@ -6,12 +6,11 @@ import {
   useGetMemberQuery,
   type CashReturnCreate,
 } from '../../api';
-import {Banner, useConfirm} from '../../components';
+import {Banner, ScreenPlaceholder, useConfirm} from '../../components';
 import {useLoadState} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney, parseApiAmount} from '../../utils';
 import {LARGE_AMOUNT} from './cashRules';
-import {FormPlaceholder} from './FormPlaceholder';
 import {TransferForm} from './TransferForm';
 
 export function AssignCashScreen({
@@ -24,7 +23,7 @@ export function AssignCashScreen({
   const [createAssignment, {isSuccess}] = useCreateCashAssignmentMutation();
   const member = query.data;
   if (!member) {
-    return <FormPlaceholder query={query} />;
+    return <ScreenPlaceholder query={query} />;
   }
   const {name} = member;
   const isRequestClosed =

@@ -3,7 +3,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
-  useConfirmCashAssignmentMutation,
   useGetCashAssignmentQuery,
   useGetMemberQuery,
   type CashAssignmentResponse,
@@ -16,19 +15,12 @@ import {
   Screen,
   Text,
 } from '../../components';
-import {useLoadState, useMembership, useRunAction} from '../../hooks';
+import {isUnconfirmed, useConfirmReceipt} from '../../components/timeline';
+import {useLoadState, useMembership} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney, parseApiAmount} from '../../utils';
 import {AmountSummary} from './AmountSummary';
 import {CashFacts} from './CashFacts';
-
-function isUnconfirmed(cash: CashAssignmentResponse): boolean {
-  return (
-    cash.kind === 'assignment' &&
-    cash.confirmed_at === null &&
-    parseApiAmount(cash.amount) > 0
-  );
-}
 
 function CashSummary({cash}: {cash: CashAssignmentResponse}): ReactElement {
   const {t} = useTranslation('cash');
@@ -66,12 +58,7 @@ function ConfirmReceiptButton({
   cash: CashAssignmentResponse;
 }): ReactElement {
   const {t} = useTranslation('cash');
-  const runAction = useRunAction();
-  const [confirmCash] = useConfirmCashAssignmentMutation();
-  const confirmation = {
-    cashAssignmentId: cash.id,
-    cashConfirmation: {expected_amount: cash.amount},
-  };
+  const confirmReceipt = useConfirmReceipt(cash);
   return (
     <>
       <Text variant="caption" color="textSecondary" align="center">
@@ -81,9 +68,7 @@ function ConfirmReceiptButton({
         variant="success"
         icon="check"
         label={t('detail.confirm')}
-        onPress={() =>
-          runAction(confirmCash(confirmation).unwrap(), t('detail.confirmed'))
-        }
+        onPress={confirmReceipt}
       />
     </>
   );

@@ -10,6 +10,7 @@ import {DetailRow, RowGroup, SectionHeader, Text} from '../../components';
 import {spacing} from '../../theme';
 import {
   formatDay,
+  formatMemberName,
   formatMoney,
   formatTimestamp,
   joinDetails,
@@ -32,7 +33,7 @@ function CorrectionRow({
       {correction.reason !== '' && <Text>{correction.reason}</Text>}
       <Text variant="caption" color="textSecondary">
         {joinDetails(
-          correction.created_by_name,
+          formatMemberName(correction.created_by_name),
           formatTimestamp(correction.created_at),
         )}
       </Text>
@@ -52,7 +53,7 @@ export function CashFacts({
         <DetailRow
           icon="account-outline"
           label={t(`detail.member.${cash.kind}`)}
-          value={cash.member_name}
+          value={formatMemberName(cash.member_name)}
         />
         <DetailRow
           icon="calendar-outline"
@@ -69,7 +70,7 @@ export function CashFacts({
         <DetailRow
           icon="account-edit-outline"
           label={t('detail.recordedBy')}
-          value={cash.created_by_name}
+          value={formatMemberName(cash.created_by_name)}
         />
         {cash.confirmed_at !== null && (
           <DetailRow

@@ -14,6 +14,7 @@ import {
   FormScreen,
   ListRow,
   RowGroup,
+  ScreenPlaceholder,
   TextField,
 } from '../../components';
 import {useLoadState} from '../../hooks';
@@ -28,7 +29,6 @@ import {
 } from '../../utils';
 import {AlreadySavedNotice} from './AlreadySavedNotice';
 import {getCorrectedBalance} from './cashRules';
-import {FormPlaceholder} from './FormPlaceholder';
 import {useCorrectionForm} from './useCorrectionForm';
 
 function CorrectionForm({
@@ -116,6 +116,6 @@ export function CorrectCashScreen({
   return query.data ? (
     <CorrectionForm cash={query.data} />
   ) : (
-    <FormPlaceholder query={query} />
+    <ScreenPlaceholder query={query} />
   );
 }

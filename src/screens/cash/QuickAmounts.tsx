@@ -1,11 +1,18 @@
 import type {ReactElement} from 'react';
+import {useController, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {Card, ChoiceChips, type Option} from '../../components';
+import {
+  Card,
+  ChoiceChips,
+  type FieldProps,
+  type Option,
+} from '../../components';
 import {
   formatAmountInput,
   formatMoney,
   PAISE_PER_RUPEE,
+  parseAmountInput,
   type Paise,
 } from '../../utils';
 
@@ -15,27 +22,29 @@ const COMMON_AMOUNT_OPTIONS: Option<Paise>[] = [
   .map(rupees => rupees * PAISE_PER_RUPEE)
   .map(value => ({value, label: formatMoney(value)}));
 
-interface QuickAmountsProps {
+interface QuickAmountsProps<Values extends FieldValues> extends Omit<
+  FieldProps<Values>,
+  'label'
+> {
   options?: Option<Paise>[];
-  value: Paise | undefined;
-  /** Receives the text for the amount field. */
-  onSelect: (text: string) => void;
 }
 
-export function QuickAmounts({
+/** Chips that fill the amount field `name`. */
+export function QuickAmounts<Values extends FieldValues>({
+  control,
+  name,
   options = COMMON_AMOUNT_OPTIONS,
-  value,
-  onSelect,
-}: QuickAmountsProps): ReactElement {
+}: QuickAmountsProps<Values>): ReactElement {
   const {t} = useTranslation('cash');
+  const {field} = useController({control, name});
   return (
     <Card>
       <ChoiceChips
         label={t('quickAmounts')}
         options={options}
         columnCount={Math.min(options.length, 3)}
-        value={value}
-        onChange={amount => onSelect(formatAmountInput(amount))}
+        value={parseAmountInput(field.value).paise}
+        onChange={amount => field.onChange(formatAmountInput(amount))}
       />
     </Card>
   );

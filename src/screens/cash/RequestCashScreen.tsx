@@ -7,11 +7,16 @@ import {
   useCreateCashRequestMutation,
   useGetEmployeeDashboardQuery,
 } from '../../api';
-import {AmountField, FormScreen, NoteField, RowGroup} from '../../components';
+import {
+  AmountField,
+  FormScreen,
+  NoteField,
+  RowGroup,
+  ScreenPlaceholder,
+} from '../../components';
 import {useFormSubmit, useLoadState, useRecordId} from '../../hooks';
 import {formatMoney, parseAmountInput} from '../../utils';
 import {REQUEST_SCHEMA} from './cashRules';
-import {FormPlaceholder} from './FormPlaceholder';
 import {OpenCashRequest} from './OpenCashRequest';
 import {QuickAmounts} from './QuickAmounts';
 
@@ -50,15 +55,7 @@ function RequestForm(): ReactElement {
         hint={t('request.hint')}
         autoFocus
       />
-      <QuickAmounts
-        value={amount}
-        onSelect={text =>
-          form.setValue('amount', text, {
-            shouldDirty: true,
-            shouldValidate: true,
-          })
-        }
-      />
+      <QuickAmounts control={control} name="amount" />
       <RowGroup>
         <NoteField
           control={control}
@@ -73,7 +70,7 @@ function RequestForm(): ReactElement {
 export function RequestCashScreen(): ReactElement {
   const query = useLoadState(useGetEmployeeDashboardQuery());
   if (!query.data) {
-    return <FormPlaceholder query={query} />;
+    return <ScreenPlaceholder query={query} />;
   }
   const request = query.data.open_cash_request;
   return request ? <OpenCashRequest request={request} /> : <RequestForm />;

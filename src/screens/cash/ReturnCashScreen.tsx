@@ -6,10 +6,10 @@ import {
   useGetMemberQuery,
   type CashReturnCreate,
 } from '../../api';
+import {ScreenPlaceholder} from '../../components';
 import {useLoadState} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney, MAX_AMOUNT, parseApiAmount} from '../../utils';
-import {FormPlaceholder} from './FormPlaceholder';
 import {TransferForm} from './TransferForm';
 
 export function ReturnCashScreen({
@@ -22,7 +22,7 @@ export function ReturnCashScreen({
   const [createReturn] = useCreateCashReturnMutation();
   const member = query.data;
   if (!member) {
-    return <FormPlaceholder query={query} />;
+    return <ScreenPlaceholder query={query} />;
   }
   const {name} = member;
   const balance = parseApiAmount(member.balance);

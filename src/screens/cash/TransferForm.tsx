@@ -116,16 +116,7 @@ export function TransferForm({
         hintColor={amount && resultingBalance < 0 ? 'danger' : 'textSecondary'}
         autoFocus={!initialAmount}
       />
-      <QuickAmounts
-        options={quickAmounts}
-        value={amount}
-        onSelect={text =>
-          form.setValue('amount', text, {
-            shouldDirty: true,
-            shouldValidate: true,
-          })
-        }
-      />
+      <QuickAmounts control={control} name="amount" options={quickAmounts} />
       <RowGroup>
         <DateField
           control={control}

@@ -19,11 +19,11 @@ export function CashActions({
 }: {
   dashboard: EmployeeDashboardResponse;
 }): ReactElement {
-  const {t} = useTranslation('expense');
+  const {t} = useTranslation(['expense', 'cash']);
   const {navigate} = useNavigation();
   const {is_low_balance: isLowBalance, open_cash_request: request} = dashboard;
   const requestAction: Action = {
-    label: t('home.askForCash'),
+    label: t('cash:request.action'),
     onPress: () => navigate('RequestCash'),
   };
 
@@ -43,8 +43,10 @@ export function CashActions({
       {request && (
         <RowGroup>
           <ListRow
-            title={t('home.requestOpen', {amount: formatMoney(request.amount)})}
-            subtitle={t('home.requestWaiting')}
+            title={t('cash:request.sent', {
+              amount: formatMoney(request.amount),
+            })}
+            subtitle={t('cash:request.waiting')}
             leading={<IconAvatar icon="hand-coin-outline" tone="warning" />}
             hasChevron
             onPress={requestAction.onPress}

@@ -12,7 +12,7 @@ export function CashSummaryCard({
 }: {
   dashboard: EmployeeDashboardResponse;
 }): ReactElement {
-  const {t} = useTranslation('expense');
+  const {t} = useTranslation(['expense', 'reports']);
   const {navigate} = useNavigation();
   const balance = parseApiAmount(dashboard.balance);
   const balanceAfterSync = useBalanceAfterSync() ?? balance;
@@ -47,7 +47,7 @@ export function CashSummaryCard({
       stats={stats}
       action={{
         icon: 'file-document-outline',
-        label: t('home.statement'),
+        label: t('reports:statement.link'),
         onPress: () => navigate('Statement', {}),
       }}
     />

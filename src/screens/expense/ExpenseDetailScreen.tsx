@@ -22,7 +22,7 @@ function ExpenseNotices({
   expense: ExpenseDetailResponse;
   onOpenDuplicate: (expenseId: string) => void;
 }): ReactElement {
-  const {t} = useTranslation('expense');
+  const {t} = useTranslation(['expense', 'review']);
   const duplicate = expense.duplicates.at(0);
   return (
     <>
@@ -40,7 +40,7 @@ function ExpenseNotices({
         <Banner
           tone="warning"
           icon="content-copy"
-          title={t('detail.duplicateTitle')}
+          title={t('review:duplicate.flag')}
           message={t(`detail.duplicate.${duplicate.match}`, {
             amount: formatMoney(duplicate.amount),
             date: formatDate(duplicate.date),
@@ -59,7 +59,7 @@ export function ExpenseDetailScreen({
   navigation,
   route,
 }: ScreenProps<'ExpenseDetail'>): ReactElement {
-  const {t} = useTranslation('expense');
+  const {t} = useTranslation(['expense', 'review']);
   const query = useLoadState(useGetExpenseQuery(route.params));
   const withdrawExpense = useWithdrawExpense();
 

@@ -1,18 +1,17 @@
-import {useLayoutEffect, type ReactElement} from 'react';
+import {type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useScreenTitle} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {EditDraftForm} from './form/EditDraftForm';
 import {EditExpenseForm} from './form/EditExpenseForm';
 import {NewExpenseForm, RepeatExpenseForm} from './form/NewExpenseForm';
 
 export function ExpenseFormScreen({
-  navigation,
   route: {params},
 }: ScreenProps<'ExpenseForm'>): ReactElement {
   const {t} = useTranslation('expense');
-  const title = t(`form.titles.${params.mode}`);
-  useLayoutEffect(() => navigation.setOptions({title}), [navigation, title]);
+  useScreenTitle(t(`form.titles.${params.mode}`));
 
   switch (params.mode) {
     case 'create':

@@ -19,7 +19,7 @@ import {describeChange} from '../../components/expense';
 import {usePagedLoadState} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {spacing, type Tone} from '../../theme';
-import {formatTimestamp, joinDetails} from '../../utils';
+import {formatMemberName, formatTimestamp, joinDetails} from '../../utils';
 
 const ACTION_STYLES: Record<ExpenseAction, {icon: IconName; tone: Tone}> = {
   submitted: {icon: 'send-outline', tone: 'primary'},
@@ -44,7 +44,10 @@ function EventRow({event}: {event: ExpenseEventResponse}): ReactElement {
       <View style={styles.body}>
         <Text variant="rowTitle">{t(`history.actions.${action}`)}</Text>
         <Text variant="caption" color="textSecondary">
-          {joinDetails(actor_name, formatTimestamp(created_at))}
+          {joinDetails(
+            formatMemberName(actor_name),
+            formatTimestamp(created_at),
+          )}
         </Text>
         {details.map(detail => (
           <Text key={detail} style={styles.detail}>

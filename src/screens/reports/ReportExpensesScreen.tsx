@@ -1,4 +1,4 @@
-import {useLayoutEffect, type ReactElement} from 'react';
+import {type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useExpensesInfiniteQuery, useGetReportQuery} from '../../api';
@@ -10,7 +10,7 @@ import {
   RowGroup,
 } from '../../components';
 import {ExpenseRow} from '../../components/timeline';
-import {usePagedLoadState} from '../../hooks';
+import {usePagedLoadState, useScreenTitle} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {formatDateRange, formatDay, sumAmounts} from '../../utils';
 
@@ -32,7 +32,7 @@ export function ReportExpensesScreen({
     .flatMap(group => [group.total, group.excluded_total]);
   const range = formatDateRange({from, to});
 
-  useLayoutEffect(() => navigation.setOptions({title}), [navigation, title]);
+  useScreenTitle(title);
 
   return (
     <PagedList

@@ -11,7 +11,7 @@ import {
   SettingsRow,
   Text,
 } from '../../components';
-import {useLoadState} from '../../hooks';
+import {useExport, useLoadState} from '../../hooks';
 import {BillsRow} from './BillsRow';
 import {EmptyReport} from './EmptyReport';
 import {ExportFooter} from './ExportFooter';
@@ -26,7 +26,6 @@ import {
 } from './reportFilters';
 import {ReportSkeleton} from './ReportSkeleton';
 import {ReportTotals} from './ReportTotals';
-import {useExport} from './useExport';
 
 export function ReportsScreen(): ReactElement {
   const {t} = useTranslation('reports');

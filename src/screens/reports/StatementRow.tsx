@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {StatementLine} from '../../api';
 import {Amount, ListRow} from '../../components';
-import {formatMoney} from '../../utils';
+import {formatMemberName, formatMoney} from '../../utils';
 
 interface StatementRowProps {
   line: StatementLine;
@@ -15,7 +15,7 @@ export function StatementRow({line, onPress}: StatementRowProps): ReactElement {
   return (
     <ListRow
       testID="statement-row"
-      title={line.member_name}
+      title={formatMemberName(line.member_name)}
       subtitle={t('statement.givenAndSpent', {
         given: formatMoney(line.assigned_total),
         spent: formatMoney(line.expense_total),

@@ -9,15 +9,14 @@ import {
   PagedList,
   RowsSkeleton,
 } from '../../components';
-import {useLoadState, useMembership} from '../../hooks';
+import {useExport, useLoadState, useMembership} from '../../hooks';
 import type {RootStackParamList, ScreenProps} from '../../navigation/types';
-import {getMonthRange} from '../../utils';
+import {formatMemberName, getMonthRange} from '../../utils';
 import {ExportFooter} from './ExportFooter';
 import {EmployeeFilter} from './filters/EmployeeFilter';
 import {RangeFilter} from './filters/RangeFilter';
 import {StatementRow} from './StatementRow';
 import {StatementSummary} from './StatementSummary';
-import {useExport} from './useExport';
 
 const SKELETON = (
   <>
@@ -40,7 +39,9 @@ export function StatementScreen({
   const lines = statement.data?.items;
   const hasLines = !!lines?.length;
   const isForEveryone = isAdmin && memberId === undefined;
-  const memberName = lines?.[0]?.member_name ?? t('common:role.employee');
+  const memberName = formatMemberName(
+    lines?.[0]?.member_name ?? t('common:role.employee'),
+  );
 
   function updateFilters(changes: RootStackParamList['Statement']): void {
     clearError();

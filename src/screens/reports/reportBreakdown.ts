@@ -1,5 +1,10 @@
 import type {Category, MemberTotal, ReportResponse} from '../../api';
-import {parseApiAmount, sumAmounts, type Paise} from '../../utils';
+import {
+  formatMemberName,
+  parseApiAmount,
+  sumAmounts,
+  type Paise,
+} from '../../utils';
 
 export interface CategoryAmount {
   category: Category;
@@ -51,7 +56,7 @@ export function getReportBreakdown(report: ReportResponse): ReportBreakdown {
     members: sortNonZero(
       report.by_member.map(group => ({
         id: group.member_id,
-        name: group.member_name,
+        name: formatMemberName(group.member_name),
         amount: getAmount(group),
       })),
     ),

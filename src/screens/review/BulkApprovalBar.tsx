@@ -6,7 +6,7 @@ import {useApproveExpensesMutation} from '../../api';
 import {Banner, Button, Text, TextLink} from '../../components';
 import {useIsOnline} from '../../hooks';
 import {spacing} from '../../theme';
-import {formatMoney, parseApiAmount} from '../../utils';
+import {formatMoney, sumAmounts} from '../../utils';
 import type {ApprovalResult} from './BulkResultsSheet';
 import {getFailureMessage} from './getFailureMessage';
 import {PlanGate} from './PlanGate';
@@ -27,10 +27,7 @@ export function BulkApprovalBar({
   const [errorMessage, setErrorMessage] = useState<string>();
   const {expenses} = selection;
   const isEmpty = expenses.length === 0;
-  const total = expenses.reduce(
-    (sum, expense) => sum + parseApiAmount(expense.amount),
-    0,
-  );
+  const total = sumAmounts(expenses.map(({amount}) => amount));
 
   async function approveSelection(): Promise<void> {
     setErrorMessage(undefined);

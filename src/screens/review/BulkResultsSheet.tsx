@@ -13,6 +13,7 @@ import {
   StatusBadge,
 } from '../../components';
 import {spacing} from '../../theme';
+import {formatMemberName} from '../../utils';
 
 export interface ApprovalResult {
   expense: ExpenseListItem;
@@ -41,7 +42,7 @@ export function BulkResultsSheet({
     return (
       <ListRow
         key={expense.id}
-        title={expense.member_name}
+        title={formatMemberName(expense.member_name)}
         subtitle={
           isApproved
             ? t(`common:category.${expense.category}`)

@@ -6,7 +6,12 @@ import {StyleSheet, View} from 'react-native';
 import type {ExpenseDetailResponse} from '../../api';
 import {Badge, RowGroup, Text} from '../../components';
 import {spacing} from '../../theme';
-import {formatDay, formatMoney, formatTimestamp} from '../../utils';
+import {
+  formatDay,
+  formatMemberName,
+  formatMoney,
+  formatTimestamp,
+} from '../../utils';
 
 export type ExpensePair = readonly [
   ExpenseDetailResponse,
@@ -20,7 +25,7 @@ function describeFields(
 ): [label: string, value: string][] {
   return [
     [t('common:fields.amount'), formatMoney(expense.amount)],
-    [t('duplicate.employee'), expense.member_name],
+    [t('common:role.employee'), formatMemberName(expense.member_name)],
     [t('common:fields.date'), formatDay(expense.date)],
     [t('common:fields.category'), t(`common:category.${expense.category}`)],
     [t('common:fields.site'), expense.site_name ?? ''],

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {ExpenseDetailResponse} from '../../api';
 import {Banner, TextLink} from '../../components';
-import {formatDate, formatMoney} from '../../utils';
+import {formatDate, formatMemberName, formatMoney} from '../../utils';
 
 /** Shows the first match only until asked, so that the bill stays in view. */
 export function DuplicateNotices({
@@ -26,7 +26,7 @@ export function DuplicateNotices({
           icon="content-copy"
           title={t('duplicate.flag')}
           message={t(`duplicate.notice.${match}`, {
-            name: member_name,
+            name: formatMemberName(member_name),
             amount: formatMoney(amount),
             date: formatDate(date),
           })}

@@ -5,8 +5,8 @@ import {StyleSheet} from 'react-native';
 import {useGetExpenseQuery, type ExpenseDetailResponse} from '../../api';
 import {
   Banner,
-  QueryPlaceholder,
   Screen,
+  ScreenPlaceholder,
   StaleDataBanner,
   Text,
   type LoadState,
@@ -20,6 +20,7 @@ import {
 import {useLoadState} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {spacing} from '../../theme';
+import {formatMemberName} from '../../utils';
 import {DuplicateNotices} from './DuplicateNotices';
 import {PendingActions} from './PendingActions';
 import {ReopenAction} from './ReopenAction';
@@ -66,7 +67,9 @@ function ReviewContent({
       {status === 'withdrawn' && (
         <Banner
           tone="neutral"
-          message={t('decision.withdrawn', {name: expense.member_name})}
+          message={t('decision.withdrawn', {
+            name: formatMemberName(expense.member_name),
+          })}
         />
       )}
       {status === 'rejected' && !!reject_reason && (
@@ -112,11 +115,7 @@ export function ExpenseReviewScreen({
   }, [navigation, position, label]);
 
   if (!query.data) {
-    return (
-      <Screen>
-        <QueryPlaceholder query={query} skeleton={<ExpenseSkeleton />} />
-      </Screen>
-    );
+    return <ScreenPlaceholder query={query} skeleton={<ExpenseSkeleton />} />;
   }
   return (
     <ReviewContent

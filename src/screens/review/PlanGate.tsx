@@ -3,21 +3,21 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Banner, Button} from '../../components';
-import {useMembership} from '../../hooks';
+import {useIsSubscriptionRequired} from '../../hooks';
 
 /** Replaces the review actions in `children` with the way to Subscribe while the plan is expired. */
 export function PlanGate({children}: {children: ReactNode}): ReactNode {
-  const {t} = useTranslation('review');
+  const {t} = useTranslation(['review', 'plan']);
   const navigation = useNavigation();
-  const {plan_status, is_closing} = useMembership().organization;
-  if (plan_status !== 'expired' || is_closing) {
+  const isSubscriptionRequired = useIsSubscriptionRequired();
+  if (!isSubscriptionRequired) {
     return children;
   }
   return (
     <>
       <Banner tone="warning" icon="lock-outline" message={t('planExpired')} />
       <Button
-        label={t('subscribe')}
+        label={t('plan:subscribe')}
         onPress={() => navigation.navigate('Subscribe')}
       />
     </>

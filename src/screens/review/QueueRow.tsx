@@ -5,7 +5,12 @@ import {useWindowDimensions} from 'react-native';
 import type {ExpenseListItem} from '../../api';
 import {Amount, Badge, Icon, ListRow} from '../../components';
 import {ServerPhoto} from '../../components/expense';
-import {formatMoney, formatRelativeDate, joinDetails} from '../../utils';
+import {
+  formatMemberName,
+  formatMoney,
+  formatRelativeDate,
+  joinDetails,
+} from '../../utils';
 
 const THUMBNAIL_SIZE = 56;
 const NARROW_THUMBNAIL_SIZE = 40;
@@ -28,13 +33,14 @@ export function QueueRow({
 }: QueueRowProps): ReactElement {
   const {t} = useTranslation(['review', 'common']);
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-  const {member_name, amount, is_possible_duplicate: isFlagged} = expense;
+  const {amount, is_possible_duplicate: isFlagged} = expense;
+  const name = formatMemberName(expense.member_name);
   const subtitle = joinDetails(
     t(`common:category.${expense.category}`),
     formatRelativeDate(expense.date),
   );
   const label = joinDetails(
-    member_name,
+    name,
     formatMoney(amount),
     subtitle,
     isFlagged && t('duplicate.flag'),
@@ -63,7 +69,7 @@ export function QueueRow({
           )}
         </>
       }
-      title={member_name}
+      title={name}
       subtitle={subtitle}
       badge={
         isFlagged && (

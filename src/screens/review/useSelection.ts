@@ -1,8 +1,7 @@
-import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
-import {BackHandler} from 'react-native';
 
 import type {ExpenseListItem} from '../../api';
+import {useBackKey} from '../../hooks';
 
 export const MAX_SELECTION_SIZE = 100;
 
@@ -34,21 +33,7 @@ export function useSelection(queue: readonly ExpenseListItem[]): Selection {
     stop();
   }
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive) {
-        return;
-      }
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          stop();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [isActive, stop]),
-  );
+  useBackKey(isActive ? stop : undefined);
 
   function toggle(expense: ExpenseListItem): void {
     const others = expenses.filter(({id}) => id !== expense.id);

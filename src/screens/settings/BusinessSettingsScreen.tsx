@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useUpdateOrganizationMutation} from '../../api';
 import {Card, FormScreen} from '../../components';
 import {useFormSubmit, useMembership} from '../../hooks';
-import {formatAmountInput, parseApiAmount} from '../../utils';
+import {formatAmountInput} from '../../utils';
 import {
   BusinessNameField,
   businessSchema,
@@ -21,9 +21,7 @@ export function BusinessSettingsScreen(): ReactElement {
     resolver: yupResolver(businessSchema),
     defaultValues: {
       name: organization.name,
-      threshold: formatAmountInput(
-        parseApiAmount(organization.default_threshold),
-      ),
+      threshold: formatAmountInput(organization.default_threshold),
     },
   });
   const {dirtyFields} = form.formState;

@@ -19,7 +19,7 @@ import {ExportFirstCard} from './ExportFirstCard';
 import {useDeletionWarnings} from './useDeletionWarnings';
 
 export function DeletionForm({scope}: {scope: DeletionScope}): ReactElement {
-  const {t} = useTranslation(['deletion', 'errors']);
+  const {t} = useTranslation(['deletion', 'errors', 'settings']);
   const business = useSession().membership?.organization.name;
   const id = useRecordId();
   const [createRequest] = useCreateDeletionRequestMutation();
@@ -92,7 +92,7 @@ export function DeletionForm({scope}: {scope: DeletionScope}): ReactElement {
             name="businessName"
             kind="name"
             autoComplete="off"
-            label={t('business.nameLabel')}
+            label={t('settings:business.name')}
           />
         </Card>
       )}

@@ -1,4 +1,4 @@
-import {useLayoutEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -11,7 +11,7 @@ import {
   TextLink,
   useToast,
 } from '../../components';
-import {useIsOnline, useMembership} from '../../hooks';
+import {useIsOnline, useMembership, useScreenTitle} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {OperatorContactCard} from './OperatorContactCard';
 import {PlanOverview} from './PlanOverview';
@@ -40,11 +40,7 @@ export function SubscribeScreen({
   const isActive = status === 'active';
   const canBuy = !isActive && !retryVerification && productId !== undefined;
 
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      title: t(isActive ? 'active.screenTitle' : 'subscribe'),
-    });
-  }, [navigation, t, isActive]);
+  useScreenTitle(t(isActive ? 'active.screenTitle' : 'subscribe'));
 
   const actions = !isActive && (
     <>

@@ -3,8 +3,7 @@ import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 
-import {TextField} from '../../components';
-import type {FieldProps} from '../../components/fields/types';
+import {TextField, type FieldProps} from '../../components';
 import {createAmountRule, createNameRule} from '../../utils';
 
 export const businessSchema = object({

@@ -14,7 +14,7 @@ export function runPendingWork() {
 }
 
 /** Subscribes to what the navigator and Employee Home subscribe to. */
-export function subscribeToHome(store: AppStore) {
+function subscribeToHome(store: AppStore) {
   const {getAccount, getEmployeeDashboard, memberTimeline} = api.endpoints;
   store.dispatch(getAccount.initiate());
   store.dispatch(getEmployeeDashboard.initiate());

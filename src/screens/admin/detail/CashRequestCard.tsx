@@ -8,14 +8,13 @@ import {
   type MemberResponse,
 } from '../../../api';
 import {Button, useConfirm} from '../../../components';
-import {useRunAction} from '../../../hooks';
+import {usePlanGuard, useRunAction} from '../../../hooks';
 import {
   formatMoney,
   formatRelativeDate,
   getCalendarDate,
   joinDetails,
 } from '../../../utils';
-import {usePlanGuard} from '../usePlanGuard';
 import {NoticeCard} from './NoticeCard';
 
 interface CashRequestCardProps {

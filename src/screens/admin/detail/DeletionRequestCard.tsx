@@ -2,13 +2,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Banner, Button} from '../../../components';
+import {useExport} from '../../../hooks';
 import {
   formatFullDate,
   getCalendarDate,
   getToday,
   MIN_DATE,
 } from '../../../utils';
-import {useExport} from '../../reports/useExport';
 import {NoticeCard} from './NoticeCard';
 
 interface DeletionRequestCardProps {
@@ -22,7 +22,7 @@ export function DeletionRequestCard({
   dueAt,
   hasBills,
 }: DeletionRequestCardProps): ReactElement {
-  const {t} = useTranslation('members');
+  const {t} = useTranslation(['members', 'reports']);
   const {exportBills, errorMessage} = useExport();
   return (
     <>
@@ -37,7 +37,7 @@ export function DeletionRequestCard({
           <Button
             variant="tonal"
             icon="download"
-            label={t('deletion.downloadBills')}
+            label={t('reports:export.bills')}
             onPress={() =>
               exportBills({from: MIN_DATE, to: getToday(), member: memberId})
             }

@@ -4,13 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {MemberResponse} from '../../../api';
-import {Amount, Button, Card, Text} from '../../../components';
-import {useFittingFontSize} from '../../../components/money/useFittingFontSize';
-import {spacing, useTheme} from '../../../theme';
+import {Button, Card, LargeAmount, Text} from '../../../components';
+import {usePlanGuard} from '../../../hooks';
+import {spacing} from '../../../theme';
 import {formatMoney, parseApiAmount} from '../../../utils';
 import {MemberBadge} from '../MemberBadge';
 import {getMemberName} from '../memberText';
-import {usePlanGuard} from '../usePlanGuard';
 
 interface EmployeeBalanceCardProps {
   member: MemberResponse;
@@ -24,12 +23,9 @@ export function EmployeeBalanceCard({
   const {t} = useTranslation(['members', 'cash']);
   const navigation = useNavigation();
   const requirePlan = usePlanGuard();
-  const {typography} = useTheme().theme;
+
   const balance = parseApiAmount(member.balance);
-  const fontSize = useFittingFontSize(
-    formatMoney(balance),
-    typography.variants.balance.fontSize,
-  );
+
   const canAssign = !isReadOnly && member.active;
   const canTakeBack = !isReadOnly && balance > 0;
   const memberId = member.id;
@@ -41,7 +37,7 @@ export function EmployeeBalanceCard({
           {t('detail.balance')}
         </Text>
         <View style={styles.figure}>
-          <Amount value={balance} variant="balance" style={{fontSize}} />
+          <LargeAmount value={balance} />
           <MemberBadge member={member} />
         </View>
         {balance < 0 && (

@@ -5,8 +5,7 @@ import {useGetExpenseQuery, type ExpenseDetailResponse} from '../../../api';
 import {
   CardSkeleton,
   OfflineBanner,
-  QueryPlaceholder,
-  Screen,
+  ScreenPlaceholder,
 } from '../../../components';
 import {ExpenseChangeNotice} from '../../../components/expense';
 import {
@@ -102,8 +101,6 @@ export function EditExpenseForm({
       fetchExpense={async () => (await result.refetch()).data}
     />
   ) : (
-    <Screen>
-      <QueryPlaceholder query={query} skeleton={<CardSkeleton />} />
-    </Screen>
+    <ScreenPlaceholder query={query} skeleton={<CardSkeleton />} />
   );
 }

@@ -2,7 +2,7 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import type {ReactElement} from 'react';
 
 import {useGetExpenseQuery} from '../../../api';
-import {CardSkeleton, QueryPlaceholder, Screen} from '../../../components';
+import {CardSkeleton, ScreenPlaceholder} from '../../../components';
 import {
   useDraftForEditing,
   useLastExpenseChoices,
@@ -65,8 +65,6 @@ export function RepeatExpenseForm({
   return template ? (
     <NewExpenseForm template={template} />
   ) : (
-    <Screen>
-      <QueryPlaceholder query={query} skeleton={<CardSkeleton />} />
-    </Screen>
+    <ScreenPlaceholder query={query} skeleton={<CardSkeleton />} />
   );
 }

@@ -8,7 +8,6 @@ import {
   createDateRule,
   createTextRule,
   formatAmountInput,
-  parseApiAmount,
   type CalendarDate,
 } from '../../../utils';
 
@@ -65,7 +64,7 @@ export function convertToFormValues(
   photos: FormPhoto[],
 ): ExpenseValues {
   return {
-    amount: formatAmountInput(parseApiAmount(amount)),
+    amount: formatAmountInput(amount),
     photos,
     category,
     date,

@@ -1,9 +1,14 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Sheet, Text} from '../../../components';
-import {EmployeeSearch} from '../../admin/EmployeeSearch';
-import {useEmployeeSearch} from '../../admin/useEmployeeSearch';
+import {
+  EmployeeSearch,
+  MIN_SEARCHABLE_COUNT,
+  Sheet,
+  Text,
+} from '../../../components';
+import {useEmployeeSearch} from '../../../hooks';
+import {formatMemberName} from '../../../utils';
 import type {NamedRecord} from '../reportFilters';
 import {RecordOptions} from './RecordOptions';
 import {
@@ -12,9 +17,6 @@ import {
   type FilterSheetProps,
 } from './SheetFilter';
 
-/** A shorter list fits the sheet without scrolling. */
-const MIN_SEARCHABLE_COUNT = 9;
-
 function EmployeeSheet({
   sheet,
   ...props
@@ -22,6 +24,10 @@ function EmployeeSheet({
   const {t} = useTranslation('reports');
   const [searchText, setSearchText] = useState('');
   const employees = useEmployeeSearch(searchText);
+  const options = employees.data?.map(({id, name}) => ({
+    id,
+    name: formatMemberName(name),
+  }));
   const isSearching = searchText !== '';
   const isLongList = (employees.data?.length ?? 0) >= MIN_SEARCHABLE_COUNT;
   return (
@@ -31,7 +37,7 @@ function EmployeeSheet({
       )}
       <RecordOptions
         {...props}
-        query={employees}
+        query={{...employees, data: options}}
         allLabel={t('filters.everyone')}
       />
       {isSearching && employees.data?.length === 0 && (

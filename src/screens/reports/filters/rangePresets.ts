@@ -25,7 +25,7 @@ export function getPresetRange(preset: RangePreset): DateRange {
   }[preset];
 }
 
-export function isSameRange(a: DateRange, b: DateRange): boolean {
+function isSameRange(a: DateRange, b: DateRange): boolean {
   return a.from === b.from && a.to === b.to;
 }
 

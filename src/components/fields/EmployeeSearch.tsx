@@ -2,9 +2,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Icon, IconButton, Input} from '../../components';
 import {makeStyles, radius, sizes, spacing} from '../../theme';
 import {MAX_NAME_LENGTH} from '../../utils';
+import {Icon} from '../basics/Icon';
+import {IconButton} from '../basics/IconButton';
+import {Input} from './Input';
+
+/** A shorter list fits the screen, and gets no search field. */
+export const MIN_SEARCHABLE_COUNT = 9;
 
 interface EmployeeSearchProps {
   value: string;

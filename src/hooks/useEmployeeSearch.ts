@@ -1,6 +1,6 @@
-import {useMembersInfiniteQuery, type MemberResponse} from '../../api';
-import type {PagedLoadState} from '../../components';
-import {useEmployeeList, usePagedLoadState} from '../../hooks';
+import {useMembersInfiniteQuery, type MemberResponse} from '../api';
+import type {PagedLoadState} from '../components';
+import {useEmployeeList, usePagedLoadState} from './useLoadState';
 
 /** Lists the employees whose name contains every word of `searchText`. */
 export function useEmployeeSearch(

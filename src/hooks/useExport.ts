@@ -1,8 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getErrorMessage, toApiError, type ApiError} from '../../api';
-import {useFileActions, useIsOnline, type ExportFilters} from '../../hooks';
+import {getErrorMessage, toApiError, type ApiError} from '../api';
+import type {ExportFilters} from '../store/fileThunks';
+import {useFileActions} from './useFiles';
+import {useIsOnline} from './useSession';
 
 /** A retry cannot succeed after these errors, so their own message names the limit. */
 const LIMIT_ERROR_CODES = ['export_too_large', 'bills_too_large'];
