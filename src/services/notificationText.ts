@@ -1,7 +1,12 @@
 import type {NotificationResponse} from '../api';
 import {i18n} from '../i18n';
 import type {alerts} from '../i18n/en/alerts';
-import {formatMemberName, formatMoney, parseApiAmount} from '../utils';
+import {
+  formatMemberName,
+  formatMoney,
+  parseApiAmount,
+  translateRejectReason,
+} from '../utils';
 
 function getMessageKey(
   {type, amount, member_id}: NotificationResponse,
@@ -31,6 +36,11 @@ export function describeNotification(
   });
   return {
     title: i18n.t(`alerts:titles.${key}`),
-    body: reason ? i18n.t('alerts:bodyWithReason', {body, reason}) : body,
+    body: reason
+      ? i18n.t('alerts:bodyWithReason', {
+          body,
+          reason: translateRejectReason(reason),
+        })
+      : body,
   };
 }

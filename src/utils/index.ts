@@ -4,4 +4,5 @@ export * from './dates';
 export * from './fieldRules';
 export * from './memberName';
 export * from './money';
+export * from './rejectReasons';
 export * from './text';

@@ -3,7 +3,11 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {ExpenseListItem} from '../../api';
-import {formatMemberName, joinDetails} from '../../utils';
+import {
+  formatMemberName,
+  joinDetails,
+  translateRejectReason,
+} from '../../utils';
 import {
   Amount,
   CategoryIcon,
@@ -76,7 +80,8 @@ export const ExpenseRow = memo(function ExpenseRowContent({
   const isEmployee = useIsEmployee();
   const {id, amount, category, note, status} = expense;
   const categoryName = t(`category.${category}`);
-  const rejectReason = status === 'rejected' && expense.reject_reason;
+  const rejectReason =
+    status === 'rejected' && translateRejectReason(expense.reject_reason ?? '');
 
   const rowProps: ListRowProps = {
     testID: 'expense-row',

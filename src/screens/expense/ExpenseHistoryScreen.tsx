@@ -19,7 +19,12 @@ import {describeChange} from '../../components/expense';
 import {usePagedLoadState} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {spacing, type Tone} from '../../theme';
-import {formatMemberName, formatTimestamp, joinDetails} from '../../utils';
+import {
+  formatMemberName,
+  formatTimestamp,
+  joinDetails,
+  translateRejectReason,
+} from '../../utils';
 
 const ACTION_STYLES: Record<ExpenseAction, {icon: IconName; tone: Tone}> = {
   submitted: {icon: 'send-outline', tone: 'primary'},
@@ -36,7 +41,7 @@ function EventRow({event}: {event: ExpenseEventResponse}): ReactElement {
   const {action, actor_name, created_at, changes, reason} = event;
   const details = changes.map(describeChange);
   if (reason) {
-    details.push(t('history.reason', {reason}));
+    details.push(t('history.reason', {reason: translateRejectReason(reason)}));
   }
   return (
     <View accessible style={styles.row}>

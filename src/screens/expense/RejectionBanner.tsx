@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {ExpenseDetailResponse} from '../../api';
 import {Banner} from '../../components';
-import {formatMoney} from '../../utils';
+import {formatMoney, translateRejectReason} from '../../utils';
 
 /** Renders nothing unless `expense` is rejected. */
 export function RejectionBanner({
@@ -18,7 +18,9 @@ export function RejectionBanner({
   return (
     <Banner
       tone="danger"
-      title={t('detail.rejectedTitle', {reason})}
+      title={t('detail.rejectedTitle', {
+        reason: translateRejectReason(reason ?? ''),
+      })}
       message={t('detail.rejected', {amount: formatMoney(amount)})}
     />
   );

@@ -20,7 +20,7 @@ import {
 import {useLoadState} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {spacing} from '../../theme';
-import {formatMemberName} from '../../utils';
+import {formatMemberName, translateRejectReason} from '../../utils';
 import {DuplicateNotices} from './DuplicateNotices';
 import {PendingActions} from './PendingActions';
 import {ReopenAction} from './ReopenAction';
@@ -76,7 +76,7 @@ function ReviewContent({
         <Banner
           tone="danger"
           title={t('decision.rejectReason')}
-          message={reject_reason}
+          message={translateRejectReason(reject_reason)}
         />
       )}
       <DuplicateNotices expense={expense} />

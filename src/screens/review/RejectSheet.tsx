@@ -10,11 +10,9 @@ import {
   TextField,
   type SheetControlProps,
 } from '../../components';
-import {formatMoney} from '../../utils';
+import {formatMoney, getPresetRejectReasons} from '../../utils';
 import type {ExpenseReview} from './useExpenseReview';
 import {MAX_REASON_LENGTH, type RejectForm} from './useRejectForm';
-
-const PRESET_KEYS = ['unclear', 'mismatch', 'duplicate', 'personal'] as const;
 
 interface RejectSheetProps extends SheetControlProps {
   review: ExpenseReview;
@@ -31,7 +29,7 @@ export function RejectSheet({
 }: RejectSheetProps): ReactElement {
   const {t} = useTranslation('review');
   const reason = useWatch({control, name: 'reason'});
-  const presets = PRESET_KEYS.map(key => t(`reject.presets.${key}`));
+  const presets = getPresetRejectReasons();
   return (
     <Sheet
       {...sheetProps}
