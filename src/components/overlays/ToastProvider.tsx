@@ -11,7 +11,7 @@ import {AccessibilityInfo, View} from 'react-native';
 import Animated, {FadeInUp} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {makeStyles, radius, sizes, spacing} from '../../theme';
+import {makeStyles, radius, spacing} from '../../theme';
 import {Icon} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {OVERLAY_ANIMATION_MS} from './Overlay';
@@ -31,10 +31,10 @@ interface ToastContent {
 
 const ToastContext = createContext<ShowToast | null>(null);
 
-/** Sits below the header, clear of the keyboard and the main actions, and lets touches through. */
+/** Covers the header, so that the balance or warning below it stays readable. Touches pass through. */
 function Toast({message, kind}: ToastContent): ReactElement {
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + sizes.header + spacing.sm;
+  const top = useSafeAreaInsets().top + spacing.xs;
   return (
     <View style={[styles.container, {top}]}>
       <Animated.View
