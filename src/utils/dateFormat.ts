@@ -14,11 +14,15 @@ import {
   type DateRange,
 } from './dates';
 
+// The Day.js locale misspells Thursday.
+const HINDI_WEEKDAYS = ['रवि', 'सोम', 'मंगल', 'बुध', 'गुरु', 'शुक्र', 'शनि'];
+
 dayjs.extend(updateLocale);
 // Hindi readers rarely see abbreviated months or one-letter weekdays, and the names are short.
 dayjs.updateLocale('hi', {
   monthsShort: hindiLocale.months,
-  weekdaysMin: hindiLocale.weekdaysShort,
+  weekdaysShort: HINDI_WEEKDAYS,
+  weekdaysMin: HINDI_WEEKDAYS,
 });
 
 /** Formats `date` with a Day.js template in the current language. */

@@ -1,7 +1,7 @@
 import type {calendar as english} from '../en/calendar';
 
 export const calendar: typeof english = {
-  given: 'दिया {{amount}}',
+  given: 'दिया गया {{amount}}',
   returned: 'लौटाया {{amount}}',
   spent: 'खर्च {{amount}}',
   hasRecords: 'इस दिन कुछ दर्ज है',

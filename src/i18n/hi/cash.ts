@@ -3,8 +3,8 @@ import type {cash as english} from '../en/cash';
 export const cash: typeof english = {
   quickAmounts: 'झटपट रकम',
   enterAmount: 'रकम लिखें, या नीचे से चुनें',
-  currentBalance: 'अभी बाकी {{amount}}',
-  resultingBalance: 'इसके बाद बाकी {{amount}}',
+  currentBalance: 'अभी {{amount}} बचे हैं',
+  resultingBalance: 'इसके बाद {{amount}} होंगे',
   assign: {
     action: 'कैश दें',
     submit: '{{amount}} दें',
@@ -28,7 +28,7 @@ export const cash: typeof english = {
     open: 'यह रिकॉर्ड खोलें',
   },
   detail: {
-    kind: {assignment: 'कैश दिया', return: 'कैश लौटाया'},
+    kind: {assignment: 'दिया गया कैश', return: 'लौटाया गया कैश'},
     member: {assignment: 'किसे दिया', return: 'किसने लौटाया'},
     recordedBy: 'किसने दर्ज किया',
     received: 'मिल गया',

@@ -2,7 +2,7 @@ import type {members as english} from '../en/members';
 
 export const members: typeof english = {
   home: {
-    totalCashOut: 'कुल कैश बाहर',
+    totalCashOut: 'टीम के पास कुल कैश',
     withStaff: 'स्टाफ़ के पास',
     owedToStaff: 'स्टाफ़ को देना है',
     toReview: 'जाँच बाकी',
@@ -74,7 +74,7 @@ export const members: typeof english = {
     given: 'दिया',
     returned: 'लौटाया',
     spent: 'खर्च हुआ',
-    closing: 'आखिर में',
+    closing: 'बचा',
     emptyTitle: 'अभी कोई कैश या खर्च नहीं',
     emptyMessage: 'आपका दिया कैश और उनके जोड़े बिल यहाँ दिखेंगे।',
     erased: 'इनका डेटा मिटा दिया गया है। रकम दर्ज है, इसलिए आपका कोई जोड़ नहीं बदला।',

@@ -2,7 +2,7 @@ import type {notifications as english} from '../en/notifications';
 
 export const notifications: typeof english = {
   markAllRead: 'सब पढ़ लीं',
-  markedAllRead: 'सभी सूचनाएँ पढ़ी हुई हो गईं',
+  markedAllRead: 'अब कोई नई सूचना नहीं है',
   unread: 'नई',
   emptyTitle: 'अभी कोई सूचना नहीं',
   emptyMessage: {

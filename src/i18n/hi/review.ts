@@ -14,10 +14,10 @@ export const review: typeof english = {
     zoomHint: 'बड़ा करने के लिए दो बार टैप करें',
   },
   facts: {
-    balance: {left: '{{amount}} बाकी हैं', owed: 'इन्हें {{amount}} देने हैं'},
+    balance: {left: '{{amount}} बचे हैं', owed: 'इन्हें {{amount}} देने हैं'},
     ownBalance: {
-      left: 'आपके पास {{amount}} बाकी हैं',
-      owed: 'बिज़नेस से आपको {{amount}} लेने हैं',
+      left: 'आपके पास {{amount}} बचे हैं',
+      owed: 'बिज़नेस को आपके {{amount}} देने हैं',
     },
     history: 'बदलाव',
     notEdited: 'बदला नहीं गया',
