@@ -1,6 +1,7 @@
 """Outgoing e-mail."""
 
 from dataclasses import dataclass
+from email.header import Header
 from typing import Protocol
 
 from aiosmtplib import SMTPException, SMTPNotSupported, SMTPRecipientsRefused
@@ -36,6 +37,11 @@ class Mailer(Protocol):
         """Delivers `email` to the SMTP server, or raises `MailDeliveryError`."""
 
 
+def _encode_subject(subject: str) -> str:
+    """Keeps users' text literal: a line break would start a header, and `=?` an encoded word."""
+    return Header(" ".join(subject.split()), "utf-8", header_name="Subject").encode()
+
+
 class SmtpMailer:
     def __init__(self, settings: Settings) -> None:
         self._client = FastMail(
@@ -56,8 +62,7 @@ class SmtpMailer:
     async def send(self, email: Email) -> None:
         message = MessageSchema(
             recipients=[NameEmail(name="", email=email.recipient)],
-            # Subjects contain users' text, and a line break would start a new header.
-            subject=" ".join(email.subject.split()),
+            subject=_encode_subject(email.subject),
             body=email.text,
             alternative_body=email.html,
             subtype=MessageType.plain,

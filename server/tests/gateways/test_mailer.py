@@ -44,6 +44,13 @@ def test_line_break_in_the_subject_adds_no_header(mailer, messages):
     assert (messages[0]["Subject"], messages[0]["Bcc"]) == ("कोड Bcc: other@example.com", None)
 
 
+@pytest.mark.parametrize("subject", ["=?utf-8?q?Rokad_support?= invited you", "शर्मा " * 30 + "end"])
+def test_subject_arrives_as_it_was_written(mailer, messages, subject):
+    run(mailer.send(replace(CODE_EMAIL, subject=subject)))
+
+    assert messages[0]["Subject"] == subject
+
+
 @pytest.mark.parametrize(
     ("recipient", "expected_class"),
     [
