@@ -20,6 +20,7 @@ import {
 } from './support';
 import {confirmDialog, getButton} from './support/controls';
 import {fillExpenseForm, getSubmitButton} from './support/expenseForm';
+import {parseTable, readWorkbook} from './support/exportFiles';
 
 const BUSINESS_NAME = 'Sharma Electricals';
 
@@ -258,7 +259,10 @@ test.describe('after the trial', () => {
     await page.getByRole('tab', {name: 'Reports'}).click();
     const file = await receiveSharedFile(getButton(page, 'Export to Excel'));
 
-    expect(file.fileName).toMatch(/\.xlsx$/);
+    expect(parseTable(readWorkbook(file.path).Expenses)).toMatchObject([
+      {Amount: 1200},
+      {Date: 'Total'},
+    ]);
   });
 
   test('a purchase activates the plan', async ({admin, openApp}) => {

@@ -60,18 +60,7 @@ test.beforeEach(async ({admin, employee, createBill}) => {
   expense = await submitExpense(employee, [bill], {amount: '1200.00'});
 });
 
-test('a rejection without a reason is blocked', async ({admin, openApp}) => {
-  const page = await openApp(admin);
-  await openExpense(page, '₹1,200');
-  await getButton(page, 'Reject').click();
-
-  await getButton(page, 'Reject expense').click();
-
-  await expect(page.getByText('Give a reason for rejecting')).toBeVisible();
-  expect(await getStatus(admin, expense)).toBe('pending');
-});
-
-test('a rejection with a reason restores the balance and notifies the employee', async ({
+test('a rejection needs a reason, then restores the balance and notifies the employee', async ({
   admin,
   employee,
   openApp,
@@ -82,8 +71,11 @@ test('a rejection with a reason restores the balance and notifies the employee',
   const page = await openApp(admin);
   await openExpense(page, '₹1,200');
   await getButton(page, 'Reject').click();
-  await page.getByRole('textbox', {name: 'Reason'}).fill('Wrong shop');
 
+  await getButton(page, 'Reject expense').click();
+  await expect(page.getByText('Give a reason for rejecting')).toBeVisible();
+  expect(await getStatus(admin, expense)).toBe('pending');
+  await page.getByRole('textbox', {name: 'Reason'}).fill('Wrong shop');
   await getButton(page, 'Reject expense').click();
 
   await expect(page.getByText('Nothing to review')).toBeVisible();
@@ -97,6 +89,18 @@ test('a rejection with a reason restores the balance and notifies the employee',
     .toContain(
       'Anil Sharma rejected your ₹1,200 for Materials. Reason: Wrong shop',
     );
+});
+
+test('a preset reason reaches the employee in their own language', async ({
+  admin,
+  employee,
+  openApp,
+}) => {
+  await reviewExpense(admin, expense, 'reject', 'Bill is not clear');
+
+  const page = await openApp(employee, {language: 'hi'});
+
+  await expect(page.getByTestId('expense-row')).toContainText('बिल साफ़ नहीं है');
 });
 
 test('Approve returns to the queue', async ({admin, openApp}) => {
