@@ -171,7 +171,9 @@ def test_drafts_are_hidden_from_admins(db, factory, admin, employee, table):
             (0, 0),
         ),
         ("UPDATE site SET active = false", (0, 1)),
+        (build_copy_statement("site", name="'X'"), (0, 1)),
         ("UPDATE expense SET status = 'approved'", (0, 2)),
+        ("UPDATE expense SET status = 'withdrawn'", (1, 0)),
         ("UPDATE expense SET member_id = member_id", (0, 0)),
         ("DELETE FROM expense", (0, 0)),
         (build_copy_statement("expense", status="'draft_local'", submitted_at="NULL"), (1, 0)),
@@ -180,10 +182,13 @@ def test_drafts_are_hidden_from_admins(db, factory, admin, employee, table):
         ("UPDATE expense_event SET reason = 'X'", (0, 0)),
         ("DELETE FROM expense_event", (0, 0)),
         (build_copy_statement("cash_assignment"), (0, 1)),
+        (build_copy_statement("cash_assignment", kind="'return'", amount="-1"), (0, 1)),
+        (build_copy_statement("cash_assignment", original_id="id", revision="1"), (0, 1)),
         ("UPDATE cash_assignment SET amount = 1", (0, 0)),
         ("DELETE FROM cash_assignment", (0, 0)),
         (build_copy_statement("cash_receipt", revision="1"), (1, 0)),
         ("UPDATE cash_request SET status = 'declined'", (0, 2)),
+        ("UPDATE cash_request SET status = 'cancelled'", (1, 2)),
         ("UPDATE notification SET read = true", (1, 0)),
         (build_copy_statement("notification"), (0, 0)),
         ("DELETE FROM device_token", (1, 0)),
@@ -227,3 +232,34 @@ def test_cash_cannot_reference_a_member_of_another_business(db, factory, admin, 
 
     with pytest.raises(IntegrityError, match="foreign key"):
         count_written_rows(db, admin, sql, member_id=foreign_employee.id)
+
+
+def test_withdrawn_expense_is_final_for_its_employee_and_the_admin(db, factory, admin, employee):
+    factory.create_expense(employee, status="withdrawn")
+    sql = "UPDATE expense SET status = 'pending'"
+
+    assert [count_written_rows(db, member, sql) for member in (employee, admin)] == [0, 0]
+
+
+def test_employee_cannot_request_cash_for_a_colleague(db, factory, employee, colleague):
+    factory.create_cash_request(employee)
+    sql = build_copy_statement("cash_request", member_id=":member_id")
+
+    assert count_written_rows(db, employee, sql, member_id=colleague.id) == 0
+
+
+def test_second_admin_sees_the_rows_of_the_first(db, factory, records, organization):
+    second_admin = factory.create_admin(organization)
+
+    counts = [count_rows(db, second_admin, table) for table in ("expense", "cash_assignment")]
+
+    assert counts == [2, 2]
+
+
+def test_account_with_two_memberships_sees_only_the_selected_business(db, factory, employee):
+    factory.create_expense(employee)
+    own_admin = factory.create_admin(factory.create_organization(), account=employee)
+
+    counts = [count_rows(db, own_admin, table) for table in ("organization", "member", "expense")]
+
+    assert counts == [1, 1, 0]
