@@ -36,6 +36,37 @@ describe('Button', () => {
 
     expect(onPress).toHaveBeenCalledTimes(2);
   });
+
+  describe('whose action asks for confirmation', () => {
+    function DeleteButton() {
+      const confirm = useConfirm();
+      async function deleteSite() {
+        await confirm({title: 'Delete the site?', confirmLabel: 'Yes'});
+        await new Promise(() => {});
+      }
+      return <Button label="Delete" onPress={deleteSite} />;
+    }
+
+    const getDeleteButton = () =>
+      screen.getByLabelText('Delete', {includeHiddenElements: true});
+
+    test('is not busy while the dialog is open', () => {
+      renderComponent(<DeleteButton />);
+
+      pressButton('Delete');
+
+      expect(getDeleteButton()).not.toBeBusy();
+    });
+
+    test('is busy after the user confirms', () => {
+      renderComponent(<DeleteButton />);
+      pressButton('Delete');
+
+      pressButton('Yes');
+
+      expect(getDeleteButton()).toBeBusy();
+    });
+  });
 });
 
 test.each([

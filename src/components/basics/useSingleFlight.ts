@@ -1,7 +1,10 @@
-import {useRef, useState} from 'react';
+import {useContext, useRef, useState} from 'react';
+
+import {IsConfirmOpenContext} from '../overlays/IsConfirmOpenContext';
 
 interface SingleFlight {
   run: () => Promise<void>;
+  /** False while a confirm dialog is open, when `action` only awaits the user's answer. */
   isRunning: boolean;
 }
 
@@ -10,6 +13,7 @@ export function useSingleFlight(action: () => unknown): SingleFlight {
   // State alone would admit a second tap that arrives before the next render.
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
+  const isConfirmOpen = useContext(IsConfirmOpenContext);
 
   async function run(): Promise<void> {
     if (isRunningRef.current) {
@@ -29,5 +33,5 @@ export function useSingleFlight(action: () => unknown): SingleFlight {
     }
   }
 
-  return {run, isRunning};
+  return {run, isRunning: isRunning && !isConfirmOpen};
 }

@@ -14,6 +14,7 @@ import Animated, {FadeIn} from 'react-native-reanimated';
 import {makeStyles, radius, spacing} from '../../theme';
 import {Button} from '../basics/Button';
 import {Text} from '../basics/Text';
+import {IsConfirmOpenContext} from './IsConfirmOpenContext';
 import {Overlay, OVERLAY_ANIMATION_MS} from './Overlay';
 
 export interface ConfirmOptions {
@@ -98,7 +99,9 @@ export function ConfirmProvider({
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      <IsConfirmOpenContext value={options !== null}>
+        {children}
+      </IsConfirmOpenContext>
       {options && <ConfirmDialog {...options} onAnswer={handleAnswer} />}
     </ConfirmContext>
   );
