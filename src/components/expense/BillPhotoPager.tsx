@@ -6,6 +6,7 @@ import {
   Image,
   Pressable,
   ScrollView,
+  StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
@@ -21,6 +22,7 @@ import {TextLink} from '../basics/TextLink';
 import {PhotoCounter} from './PhotoCounter';
 
 const WINDOW_HEIGHT_FRACTION = 0.32;
+const BACKDROP_BLUR_RADIUS = 24;
 
 /** The height at which the amount below the pager is visible without scrolling. */
 export function usePagerHeight(): number {
@@ -75,6 +77,15 @@ function PhotoPage({
       aria-label={t('photos.open', {position: index + 1, total: count})}
       onPress={onOpen}
       style={styles.page}>
+      {/* A blurred copy fills the card, since cropping the photo could hide the bill's total. */}
+      <Image
+        aria-hidden
+        source={{uri}}
+        blurRadius={BACKDROP_BLUR_RADIUS}
+        resizeMode="stretch"
+        resizeMethod="resize"
+        style={styles.backdrop}
+      />
       <SnapbackZoom minScale={1}>
         <Image
           source={{uri}}
@@ -145,7 +156,7 @@ const useStyles = makeStyles(({colors}) => ({
     backgroundColor: colors.neutralTint,
   },
   page: {overflow: 'hidden', backgroundColor: colors.photoBackground},
-
+  backdrop: {...StyleSheet.absoluteFill, opacity: 0.8},
   placeholder: {
     alignItems: 'center',
     justifyContent: 'center',
