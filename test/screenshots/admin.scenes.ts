@@ -166,6 +166,16 @@ scene('employee-detail/deactivate', async ({page, business, openApp, t}) => {
   await expect(page.getByTestId('confirm-dialog')).toBeVisible();
 });
 
+scene('employee-detail/offline', async ({page, business, openApp, t}) => {
+  await openApp(business.admin);
+  await page.getByText(business.employee.name).click();
+  await expect(getButton(page, t('members:access.deactivate'))).toBeVisible();
+  await goOffline(page);
+  await expect(
+    page.getByText(t('common:states.offlineCached')).last(),
+  ).toBeVisible();
+});
+
 scene('employee-detail/loading', async ({page, business, network, openApp}) => {
   await network.holdRequests('GET /members/{id}');
   await openApp(business.admin);

@@ -97,6 +97,12 @@ scene('cash-detail/corrected', async context => {
   ).toBeAttached();
 });
 
+scene('cash-detail/loading', async context => {
+  await context.network.holdRequests('GET /cash-assignments/{id}');
+  await openCashDetail(context);
+  await expect(context.page.getByRole('progressbar').last()).toBeVisible();
+});
+
 scene('cash-detail/error', async context => {
   await context.network.failRequests('GET /cash-assignments/{id}');
   await openCashDetail(context);

@@ -50,8 +50,8 @@ async function openHistory(context: SceneContext, admin?: Member) {
   await context.page.getByRole('button', {name}).click();
 }
 
-async function openViewer(context: SceneContext) {
-  await openPendingExpense(context);
+async function openViewer(context: SceneContext, admin?: Member) {
+  await openPendingExpense(context, admin);
   await context.page.locator('[role=button]:has(img):visible').first().click();
   await expect(
     getButton(context, context.t('common:actions.close')),
@@ -77,11 +77,13 @@ async function createPendingExpense({createBill, business}: SceneContext) {
   return {admin, employee, bill, expense, editExpense};
 }
 
+/** Opens the later of two expenses with one bill, and returns the earlier one. */
 async function openDuplicate(context: SceneContext) {
-  const {admin, employee, bill} = await createPendingExpense(context);
+  const {admin, employee, bill, expense} = await createPendingExpense(context);
   await submitExpense(employee, [bill], {amount: '500.00', note: 'Wire'});
   await openQueue(context, admin);
   await getQueueRows(context).last().click();
+  return expense;
 }
 
 async function selectAll(context: SceneContext) {
@@ -216,6 +218,20 @@ scene('review/duplicate-comparison', async context => {
   await expectText(context, context.t('review:duplicate.advice'));
 });
 
+scene('review/duplicate-comparison-loading', async context => {
+  const {id} = await openDuplicate(context);
+  await context.network.holdRequests(`GET /expenses/${id}`);
+  await getButton(context, context.t('review:duplicate.compare')).click();
+  await expect(context.page.getByRole('progressbar').last()).toBeVisible();
+});
+
+scene('review/duplicate-comparison-error', async context => {
+  const {id} = await openDuplicate(context);
+  await context.network.failRequests(`GET /expenses/${id}`);
+  await getButton(context, context.t('review:duplicate.compare')).click();
+  await expectText(context, context.t('common:states.errorTitle'));
+});
+
 scene('review/history', async context => {
   const {admin, expense, editExpense} = await createPendingExpense(context);
   const reason = context.t('review:reject.presets.mismatch');
@@ -228,6 +244,19 @@ scene('review/history', async context => {
 });
 
 scene('review/viewer', openViewer);
+
+scene('review/viewer-error', async context => {
+  const {createBill, network, t} = context;
+  const admin = await createBusiness();
+  const {photos} = await submitExpense(await addMember(admin), [
+    await createBill(),
+    await createBill(),
+  ]);
+  await network.failRequests(`GET /photos/${photos[1].id}`);
+  await openViewer(context, admin);
+  await getButton(context, t('review:photos.next')).click();
+  await expectText(context, t('review:photos.loadFailed'));
+});
 
 const QUERY_SCREENS = [
   {name: 'queue', route: 'GET /expenses', open: openQueue},
