@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {spacing, type Tone} from '../../theme';
 import {IconAvatar} from '../basics/Avatar';
@@ -8,6 +8,9 @@ import {Button, type Action} from '../basics/Button';
 import {Card} from '../basics/Card';
 import type {IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
+
+/** In a shorter window the full-size icon and padding push the action out of view. */
+const MIN_FULL_SIZE_HEIGHT = 640;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -24,9 +27,10 @@ export function EmptyState({
   action,
   tone,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
   return (
-    <Card style={styles.card}>
-      <IconAvatar icon={icon} tone={tone} size={96} />
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
+      <IconAvatar icon={icon} tone={tone} size={isCompact ? 56 : 96} />
       <View style={styles.text}>
         <Text role="heading" variant="title" align="center">
           {title}
@@ -85,6 +89,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xl * 2,
   },
+  compactCard: {gap: spacing.sm, paddingVertical: spacing.lg},
   text: {alignSelf: 'stretch', gap: spacing.xs},
   action: {alignSelf: 'stretch', marginTop: spacing.sm},
 });

@@ -15,16 +15,20 @@ export interface Stat {
 
 interface StatRowProps {
   stats: Stat[];
+  columnCount?: number;
   isOnPrimary?: boolean;
 }
 
 /** Labelled figures in equal columns. A figure that is too wide moves to the next line whole. */
 export function StatRow({
   stats,
+  columnCount,
   isOnPrimary = false,
 }: StatRowProps): ReactElement {
-  const columnCount = useIsLargeText() ? LARGE_TEXT_COLUMN_COUNT : stats.length;
-  const minWidth = `${100 / columnCount - 1}%` as const;
+  const defaultColumnCount = useIsLargeText()
+    ? LARGE_TEXT_COLUMN_COUNT
+    : stats.length;
+  const minWidth = `${100 / (columnCount ?? defaultColumnCount) - 1}%` as const;
   return (
     <View style={styles.row}>
       {stats.map(({label, value, color}) => (

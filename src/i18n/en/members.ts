@@ -69,11 +69,8 @@ export const members = {
     alertAt: 'Alert at {{amount}} or less',
     owed: 'The business owes {{name}} {{amount}}',
     statement: '{{month}} statement',
-    opening: 'At start',
     given: 'Given',
     returned: 'Returned',
-    spent: 'Spent',
-    closing: 'Left',
     emptyTitle: 'No cash or expenses yet',
     emptyMessage: 'The cash you give and the bills they add will show here.',
     erased:

@@ -96,8 +96,8 @@ export const review = {
       amount_and_date: 'Same employee, amount and date',
     },
     notice: {
-      photo: 'Same photo as {{name}}’s {{amount}} ({{date}})',
-      amount_and_date: '{{name}} has another {{amount}} for the same day',
+      photo: 'Same photo as another {{amount}} ({{date}})',
+      amount_and_date: 'Another {{amount}} on the same day',
     },
     showMore: 'Show {{hiddenCount}} more',
     advice: 'If both are for one purchase, reject one of them.',

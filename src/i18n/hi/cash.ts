@@ -32,7 +32,7 @@ export const cash: typeof english = {
     member: {assignment: 'किसे दिया', return: 'किसने लौटाया'},
     recordedBy: 'किसने दर्ज किया',
     received: 'मिल गया',
-    receivedAt: 'पुष्टि की',
+    receivedAt: 'कब पुष्टि की',
     unconfirmed: 'पुष्टि बाकी',
     cancelled: 'रद्द',
     corrected: '{{amount}} से सुधारा',

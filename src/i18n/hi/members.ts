@@ -4,7 +4,7 @@ export const members: typeof english = {
   home: {
     totalCashOut: 'टीम के पास कुल कैश',
     withStaff: 'स्टाफ़ के पास',
-    owedToStaff: 'स्टाफ़ को देना है',
+    owedToStaff: 'आपको देना है',
     toReview: 'जाँच बाकी',
     trial: 'ट्रायल',
     plan: 'प्लान',
@@ -17,7 +17,7 @@ export const members: typeof english = {
     emptyMessage: 'उन्हें ई-मेल पर न्योता मिलेगा। फिर उन्हें कैश दें और हर बिल यहाँ देखें।',
     search: 'कर्मचारी खोजें',
     clearSearch: 'खोज हटाएँ',
-    noMatchTitle: 'इस नाम का कोई नहीं है',
+    noMatchTitle: 'इस नाम का कोई कर्मचारी नहीं',
     noMatchMessage: 'नाम दोबारा देखें, या उसका कुछ हिस्सा ही लिखें।',
     expiredMessage: 'आप अब भी सब कुछ देख और एक्सपोर्ट कर सकते हैं।',
     closingTitle: 'यह बिज़नेस बंद किया जा रहा है',
@@ -34,7 +34,7 @@ export const members: typeof english = {
     you: 'आप',
     askedFor: '{{amount}} माँगे हैं',
     invited: '{{date}} को न्योता भेजा',
-    pending: '{{pendingCount}} की जाँच बाकी',
+    pending: '{{pendingCount}} जाँच बाकी',
     nothingPending: 'कोई जाँच बाकी नहीं',
   },
   form: {
@@ -62,7 +62,7 @@ export const members: typeof english = {
     delete: {employee: 'कर्मचारी को मिटाएँ', admin: 'एडमिन को मिटाएँ'},
     deleteTitle: '{{name}} को मिटाएँ?',
     deleteMessage:
-      'इनका कोई रिकॉर्ड नहीं है, इसलिए कोई जोड़ नहीं बदलेगा। आप इन्हें बाद में फिर जोड़ सकते हैं।',
+      'इनका कोई रिकॉर्ड नहीं है, इसलिए हिसाब नहीं बदलेगा। आप इन्हें बाद में फिर जोड़ सकते हैं।',
     deleted: '{{name}} को मिटा दिया',
   },
   detail: {
@@ -70,14 +70,11 @@ export const members: typeof english = {
     alertAt: '{{amount}} या कम पर सूचना',
     owed: 'बिज़नेस को {{name}} के {{amount}} देने हैं',
     statement: '{{month}} का हिसाब',
-    opening: 'शुरू में',
     given: 'दिया',
     returned: 'लौटाया',
-    spent: 'खर्च हुआ',
-    closing: 'बचा',
     emptyTitle: 'अभी कोई कैश या खर्च नहीं',
     emptyMessage: 'आपका दिया कैश और उनके जोड़े बिल यहाँ दिखेंगे।',
-    erased: 'इनका डेटा मिटा दिया गया है। रकम दर्ज है, इसलिए आपका कोई जोड़ नहीं बदला।',
+    erased: 'इनका डेटा मिटा दिया गया है। रकम दर्ज है, इसलिए आपका हिसाब नहीं बदला।',
   },
   request: {
     give: 'माँगा कैश दें',

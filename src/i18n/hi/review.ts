@@ -34,7 +34,7 @@ export const review: typeof english = {
     sameDetails: 'जानकारी पहले जैसी ही है।',
   },
   queue: {
-    title: '{{pendingCount}} की जाँच बाकी · पुराने पहले',
+    title: '{{pendingCount}} जाँच बाकी · पुराने पहले',
     emptyTitle: 'जाँच के लिए कुछ नहीं',
     emptyMessage: 'आपकी टीम के नए खर्च बिल के साथ यहाँ दिखेंगे।',
     emptyAction: 'रिपोर्ट देखें',
@@ -97,8 +97,8 @@ export const review: typeof english = {
       amount_and_date: 'कर्मचारी, रकम और तारीख एक ही हैं',
     },
     notice: {
-      photo: 'यही फ़ोटो {{name}} के {{amount}} के खर्च ({{date}}) में है',
-      amount_and_date: '{{name}} का उसी दिन {{amount}} का एक और खर्च है',
+      photo: 'यही फ़ोटो {{amount}} के खर्च ({{date}}) में भी है',
+      amount_and_date: 'उसी दिन {{amount}} का एक और खर्च है',
     },
     showMore: '{{hiddenCount}} और दिखाएँ',
     advice: 'दोनों एक ही खरीद के हों, तो एक को नामंज़ूर करें।',

@@ -43,7 +43,11 @@ function CashSummary({cash}: {cash: CashAssignmentResponse}): ReactElement {
         <Badge tone="neutral" icon="cancel" label={t('detail.cancelled')} />
       )}
       {isUnconfirmed(cash) && (
-        <Badge tone="neutral" label={t('detail.unconfirmed')} />
+        <Badge
+          tone="neutral"
+          icon="clock-outline"
+          label={t('detail.unconfirmed')}
+        />
       )}
       {cash.confirmed_at !== null && (
         <Badge tone="success" icon="check" label={t('detail.received')} />

@@ -9,7 +9,8 @@ import {spacing} from '../../theme';
 const ACTIVATION_DELAY_MS = 400;
 
 interface DecisionButtonsProps {
-  approveLabel: string;
+  /** Shown in the Approve label, which then needs the space of both icons. */
+  amount?: string;
   disabled: boolean;
   onReject: () => void;
   onApprove: () => Promise<void>;
@@ -18,7 +19,7 @@ interface DecisionButtonsProps {
 }
 
 export function DecisionButtons({
-  approveLabel,
+  amount,
   disabled,
   onReject,
   onApprove,
@@ -27,6 +28,7 @@ export function DecisionButtons({
   const {t} = useTranslation('review');
   const [isActivated, setIsActivated] = useState(false);
   const isDisabled = disabled || !isActivated;
+  const hasAmount = amount !== undefined;
 
   useEffect(() => {
     const timer = setTimeout(() => setIsActivated(true), ACTIVATION_DELAY_MS);
@@ -35,10 +37,10 @@ export function DecisionButtons({
 
   return (
     <>
-      <ButtonRow>
+      <ButtonRow isContentSized={hasAmount}>
         <Button
           variant="dangerTonal"
-          icon="close"
+          icon={hasAmount ? undefined : 'close'}
           label={t('decision.reject')}
           disabled={isDisabled}
           onPress={onReject}
@@ -46,8 +48,12 @@ export function DecisionButtons({
         />
         <Button
           variant="success"
-          icon="check"
-          label={approveLabel}
+          icon={hasAmount ? undefined : 'check'}
+          label={
+            hasAmount
+              ? t('decision.approveAmount', {amount})
+              : t('decision.approve')
+          }
           disabled={isDisabled}
           onPress={onApprove}
           style={styles.button}

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {ExpenseDetailResponse} from '../../api';
 import {Banner, TextLink} from '../../components';
-import {formatDate, formatMemberName, formatMoney} from '../../utils';
+import {formatMoney, formatRelativeDate} from '../../utils';
 
 /** Shows the first match only until asked, so that the bill stays in view. */
 export function DuplicateNotices({
@@ -19,16 +19,15 @@ export function DuplicateNotices({
   const hiddenCount = duplicates.length - visibleDuplicates.length;
   return (
     <>
-      {visibleDuplicates.map(({id, match, member_name, amount, date}) => (
+      {visibleDuplicates.map(({id, match, amount, date}) => (
         <Banner
           key={id}
           tone="warning"
           icon="content-copy"
           title={t('duplicate.flag')}
           message={t(`duplicate.notice.${match}`, {
-            name: formatMemberName(member_name),
             amount: formatMoney(amount),
-            date: formatDate(date),
+            date: formatRelativeDate(date),
           })}
           action={{
             label: t('duplicate.compare'),

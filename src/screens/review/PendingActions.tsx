@@ -84,11 +84,7 @@ export function PendingActions({
   return (
     <PlanGate>
       <DecisionButtons
-        approveLabel={
-          shouldRepeatAmount
-            ? t('decision.approveAmount', {amount})
-            : t('decision.approve')
-        }
+        amount={shouldRepeatAmount ? amount : undefined}
         disabled={!isOnline || review.isSaving}
         onReject={() => setIsRejecting(true)}
         onApprove={() => approve(returnToQueue)}

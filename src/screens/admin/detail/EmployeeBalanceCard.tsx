@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {MemberResponse} from '../../../api';
-import {Button, Card, LargeAmount, Text} from '../../../components';
+import {Button, ButtonRow, Card, LargeAmount, Text} from '../../../components';
 import {usePlanGuard} from '../../../hooks';
 import {spacing} from '../../../theme';
 import {formatMoney, parseApiAmount} from '../../../utils';
@@ -57,10 +57,9 @@ export function EmployeeBalanceCard({
         )}
       </View>
       {(canAssign || canTakeBack) && (
-        <View style={styles.buttons}>
+        <ButtonRow isContentSized>
           {canAssign && (
             <Button
-              style={styles.button}
               label={t('cash:assign.action')}
               onPress={requirePlan(() =>
                 navigation.navigate('AssignCash', {memberId}),
@@ -69,13 +68,12 @@ export function EmployeeBalanceCard({
           )}
           {canTakeBack && (
             <Button
-              style={styles.button}
               variant="outline"
               label={t('cash:return.action')}
               onPress={() => navigation.navigate('ReturnCash', {memberId})}
             />
           )}
-        </View>
+        </ButtonRow>
       )}
     </Card>
   );
@@ -90,7 +88,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  // The buttons stack on a narrow screen, so that neither label wraps.
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
-  button: {minWidth: '45%', maxWidth: '100%', flexGrow: 1},
 });
