@@ -6,6 +6,7 @@ import {sizes, spacing, useTheme, type ColorName} from '../../theme';
 import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
+import {useIsLargeText} from '../basics/useIsLargeText';
 
 interface DetailRowProps {
   label: string;
@@ -37,6 +38,7 @@ function LabelValueRow({
   labelColor,
   valueColor,
 }: DetailRowProps & RowColors): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {icon && (
@@ -59,6 +61,7 @@ function LabelValueRow({
               {value}
             </Text>
           )}
+          {isLargeText && trailing}
         </View>
         {!!description && (
           <Text variant="caption" color="textSecondary">
@@ -66,7 +69,7 @@ function LabelValueRow({
           </Text>
         )}
       </View>
-      {trailing}
+      {!isLargeText && trailing}
       {onPress && !trailing && !isDestructive && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" size={22} />
@@ -109,6 +112,7 @@ interface SwitchRowProps extends Pick<
   onChange: (value: boolean) => void;
 }
 
+/** The whole row is the control, because a native switch is below the touch target size. */
 export function SwitchRow({
   value,
   onChange,
@@ -117,19 +121,22 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const {colors} = useTheme().theme;
   return (
-    <SettingsRow
-      {...props}
-      trailing={
-        <Switch
-          aria-label={props.label}
-          value={value}
-          disabled={disabled}
-          onValueChange={onChange}
-          hitSlop={spacing.md}
-          color={colors.primary}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-label={props.label}
+      aria-checked={value}
+      accessibilityHint={props.description}
+      disabled={disabled}
+      onPress={() => onChange(!value)}>
+      <SettingsRow
+        {...props}
+        trailing={
+          <View aria-hidden style={styles.indicator}>
+            <Switch value={value} color={colors.primary} />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }
 
@@ -147,9 +154,11 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
   text: {flexShrink: 1},
+  indicator: {pointerEvents: 'none'},
   chevron: {marginLeft: -spacing.sm},
 });

@@ -4,7 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {DailyTotal} from '../../api';
-import {Card, Divider, MonthCalendar, Text, TextLink} from '../../components';
+import {
+  Card,
+  Divider,
+  MonthCalendar,
+  Text,
+  TextLink,
+  useIsLargeText,
+} from '../../components';
 import {spacing} from '../../theme';
 import {
   formatMoney,
@@ -50,6 +57,7 @@ export function MonthCard({
 }: MonthCardProps): ReactElement {
   const {t} = useTranslation('reports');
   const {navigate} = useNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       <MonthCalendar
@@ -67,8 +75,8 @@ export function MonthCard({
         }}
       />
       <Divider style={styles.divider} />
-      <View style={styles.footer}>
-        <View style={styles.totals}>
+      <View style={[styles.footer, isLargeText && styles.stackedFooter]}>
+        <View style={[styles.totals, isLargeText && styles.stackedTotals]}>
           {!!totals?.length && <MonthTotals totals={totals} />}
         </View>
         <TextLink
@@ -90,6 +98,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.sm,
   },
+  stackedFooter: {flexWrap: 'wrap', rowGap: 0, paddingTop: spacing.sm},
+  stackedTotals: {minWidth: '100%'},
   totals: {
     flex: 1,
     flexDirection: 'row',

@@ -3,7 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {NotificationResponse, NotificationType} from '../../api';
-import {IconAvatar, Text, Touchable, type IconName} from '../../components';
+import {
+  IconAvatar,
+  Text,
+  Touchable,
+  useIsLargeText,
+  type IconName,
+} from '../../components';
 import {useMembership, useOpenNotification} from '../../hooks';
 import {describeNotification} from '../../services/notificationText';
 import {makeStyles, radius, spacing, type Tone} from '../../theme';
@@ -32,6 +38,7 @@ function NotificationRowContent({
 }): ReactElement {
   const {t} = useTranslation('notifications');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const openNotification = useOpenNotification();
   const {title, body} = describeNotification(notification, useMembership().id);
   const time = formatTime(notification.created_at);
@@ -43,11 +50,11 @@ function NotificationRowContent({
       style={styles.row}>
       <IconAvatar {...TYPE_STYLES[notification.type]} />
       <View style={styles.body}>
-        <View style={styles.heading}>
+        <View style={[styles.heading, isLargeText && styles.stackedHeading]}>
           <Text
             variant="rowTitle"
             weight={isUnread ? 'SemiBold' : 'Regular'}
-            style={styles.title}>
+            style={isLargeText ? styles.stackedTitle : styles.title}>
             {title}
           </Text>
           <Text variant="caption" color={isUnread ? 'link' : 'textSecondary'}>
@@ -75,6 +82,8 @@ const useStyles = makeStyles(({colors}) => ({
   body: {flex: 1, gap: 2},
   heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   title: {flex: 1},
+  stackedHeading: {flexWrap: 'wrap', rowGap: 0},
+  stackedTitle: {width: '100%'},
   unreadMarker: {
     width: spacing.sm,
     height: spacing.sm,

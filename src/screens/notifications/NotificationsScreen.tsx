@@ -6,7 +6,13 @@ import {
   useMarkNotificationsReadMutation,
   useNotificationsInfiniteQuery,
 } from '../../api';
-import {EmptyState, PagedList, TextLink} from '../../components';
+import {
+  EmptyState,
+  IconButton,
+  PagedList,
+  TextLink,
+  useIsLargeText,
+} from '../../components';
 import {
   useAppSelector,
   useMembership,
@@ -22,6 +28,7 @@ import {PermissionHint} from './PermissionHint';
 
 function MarkAllReadLink(): ReactElement {
   const {t} = useTranslation('notifications');
+  const isLargeText = useIsLargeText();
   const runAction = useRunAction();
   const [markNotificationsRead] = useMarkNotificationsReadMutation();
 
@@ -32,13 +39,12 @@ function MarkAllReadLink(): ReactElement {
     );
   }
 
-  return (
-    <TextLink
-      color="onPrimary"
-      label={t('markAllRead')}
-      onPress={markAllRead}
-      style={styles.link}
-    />
+  const action = {label: t('markAllRead'), onPress: markAllRead};
+  // A large label would leave no room for the title.
+  return isLargeText ? (
+    <IconButton {...action} icon="check-all" color="onPrimary" />
+  ) : (
+    <TextLink {...action} color="onPrimary" style={styles.link} />
   );
 }
 

@@ -1,5 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {Platform} from 'react-native';
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
 
 import {
   buildAccount,
@@ -102,7 +101,7 @@ describe('Settings', () => {
     });
     api.on('GET /me', buildAccount({memberships: [membership]}));
 
-    fireEvent(screen.getByLabelText('E-mail alerts'), 'valueChange', false);
+    await userEvent.press(screen.getByRole('switch', {name: 'E-mail alerts'}));
 
     await waitFor(() =>
       expect(api.getRequests('PATCH /membership')).toMatchObject([
@@ -114,11 +113,10 @@ describe('Settings', () => {
   test('turns e-mail alerts back on when the change fails', async () => {
     await renderSettings({routes: {'PATCH /membership': NETWORK_ERROR}});
 
-    fireEvent(screen.getByLabelText('E-mail alerts'), 'valueChange', false);
+    await userEvent.press(screen.getByRole('switch', {name: 'E-mail alerts'}));
 
     expect(await screen.findByText(/Could not connect/)).toBeOnTheScreen();
-    const stateProp = Platform.OS === 'android' ? 'on' : 'value';
-    expect(screen.getByLabelText('E-mail alerts')).toHaveProp(stateProp, true);
+    expect(screen.getByRole('switch', {name: 'E-mail alerts'})).toBeChecked();
   });
 
   test('signs out after a confirmation', async () => {
