@@ -54,11 +54,8 @@ export {BalanceCard} from './money/BalanceCard';
 export {LargeAmount} from './money/LargeAmount';
 export {StatRow, type Stat} from './money/StatRow';
 
-export {
-  ConfirmProvider,
-  useConfirm,
-  type ConfirmOptions,
-} from './overlays/ConfirmProvider';
+export type {ConfirmOptions} from './overlays/ConfirmDialog';
+export {ConfirmProvider, useConfirm} from './overlays/ConfirmProvider';
 export {Sheet, type SheetControlProps} from './overlays/Sheet';
 export {ToastProvider, useToast} from './overlays/ToastProvider';
 

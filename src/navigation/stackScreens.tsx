@@ -92,7 +92,8 @@ const memberScreens = (
     <Stack.Screen
       name="PhotoViewer"
       component={PhotoViewerScreen}
-      options={{headerShown: false, animation: 'fade'}}
+      // From iOS 26 a swipe anywhere goes back, which would take over paging and panning.
+      options={{headerShown: false, animation: 'fade', gestureEnabled: false}}
     />
   </>
 );

@@ -14,10 +14,21 @@ export type TabParamList = {
 
 export type PhotoSource = {photoId: string} | {uri: string};
 
-export type ExpenseFormParams =
+/** The expense form's fields as typed, before validation. */
+export interface ExpenseInput {
+  amount: string;
+  photos: {id: string; uri?: string}[];
+  category?: Category;
+  date: string;
+  siteId: string | null;
+  note: string;
+}
+
+export type ExpenseFormParams = {restoredInput?: ExpenseInput} & (
   | {mode: 'create'; date?: string}
   | {mode: 'edit' | 'repeat'; expenseId: string}
-  | {mode: 'editDraft'; draftId: string};
+  | {mode: 'editDraft'; draftId: string}
+);
 
 export type RootStackParamList = {
   SignIn: undefined;

@@ -1,6 +1,7 @@
 import {api} from '../api';
 import {reportIfRejected} from '../services/errorReporting';
 import {deleteHomeSnapshot} from '../services/homeSnapshotStorage';
+import {deleteInterruptedForm} from '../services/interruptedFormStorage';
 import {loadPreferences} from '../services/preferencesStorage';
 import {addRevocation} from '../services/revocationStorage';
 import {
@@ -65,6 +66,7 @@ export function clearSession(): AppThunk<Promise<void>> {
       [
         deleteSession(platform.secureStorage),
         deleteHomeSnapshot(platform.keyValueStorage),
+        deleteInterruptedForm(platform.keyValueStorage),
         platform.photoLoader.clearCache(),
         platform.files.clearExports(),
         platform.systemAlerts.dismissAll(),

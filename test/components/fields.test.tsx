@@ -1,3 +1,4 @@
+import {NavigationContainer} from '@react-navigation/native';
 import {yupResolver} from '@hookform/resolvers/yup';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {useForm} from 'react-hook-form';
@@ -54,7 +55,11 @@ function ExampleForm({date, onSubmit}: {date: string; onSubmit: jest.Mock}) {
 
 function renderForm(date = '2024-06-01') {
   const onSubmit = jest.fn();
-  renderComponent(<ExampleForm date={date} onSubmit={onSubmit} />);
+  renderComponent(
+    <NavigationContainer>
+      <ExampleForm date={date} onSubmit={onSubmit} />
+    </NavigationContainer>,
+  );
   return onSubmit;
 }
 

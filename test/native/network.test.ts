@@ -1,6 +1,7 @@
 import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
 
 import {createConnectivity} from '../../src/platform/native/network';
+import {changeAppState} from '../support/appState';
 
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -37,4 +38,13 @@ test('unsubscribing removes the listener', () => {
   createConnectivity().subscribe(jest.fn())();
 
   expect(removeListener).toHaveBeenCalled();
+});
+
+test('the state is read again on return to the foreground', async () => {
+  const unsubscribe = createConnectivity().subscribe(jest.fn());
+
+  await changeAppState('active');
+  unsubscribe();
+
+  expect(NetInfo.refresh).toHaveBeenCalled();
 });

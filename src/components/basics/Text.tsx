@@ -12,7 +12,7 @@ import {
   type TextVariant,
 } from '../../theme';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -1,6 +1,6 @@
 import {useContext, useRef, useState} from 'react';
 
-import {IsConfirmOpenContext} from '../overlays/IsConfirmOpenContext';
+import {DialogContext} from '../overlays/DialogContext';
 
 interface SingleFlight {
   run: () => Promise<void>;
@@ -13,7 +13,7 @@ export function useSingleFlight(action: () => unknown): SingleFlight {
   // State alone would admit a second tap that arrives before the next render.
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
-  const isConfirmOpen = useContext(IsConfirmOpenContext);
+  const isConfirmOpen = useContext(DialogContext) !== null;
 
   async function run(): Promise<void> {
     if (isRunningRef.current) {

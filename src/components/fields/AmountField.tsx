@@ -114,5 +114,11 @@ const styles = StyleSheet.create({
   // The overhang holds the caret and the next digit until the copy has been laid out.
   inputContainer: {flexShrink: 1, marginRight: -INPUT_OVERHANG},
   invisible: {opacity: 0, marginRight: INPUT_OVERHANG},
-  input: {position: 'absolute', width: '100%', height: '100%'},
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    // With Android's font padding, a Devanagari font's line is taller than the input and scrolls.
+    includeFontPadding: false,
+  },
 });

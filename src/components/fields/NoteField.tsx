@@ -10,9 +10,6 @@ import {RowFieldError} from './FieldError';
 import {Input} from './Input';
 import type {FieldProps} from './types';
 
-const CHARACTERS_PER_LINE = 26;
-const MAX_LINE_COUNT = 6;
-
 /** A growing text row for a `RowGroup`. */
 export function NoteField<Values extends FieldValues>({
   control,
@@ -23,10 +20,7 @@ export function NoteField<Values extends FieldValues>({
     field,
     fieldState: {error},
   } = useController({control, name});
-  const lineCount = Math.min(
-    Math.floor(field.value.length / CHARACTERS_PER_LINE) + 1,
-    MAX_LINE_COUNT,
-  );
+
   return (
     <View>
       <View style={styles.row}>
@@ -36,7 +30,7 @@ export function NoteField<Values extends FieldValues>({
           aria-label={label}
           variant="body"
           multiline
-          numberOfLines={lineCount}
+
           submitBehavior="blurAndSubmit"
           enterKeyHint="done"
           placeholder={label}

@@ -1,7 +1,7 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import type {ReactElement, ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, Keyboard, StyleSheet, View} from 'react-native';
 
 import {spacing, useTheme} from '../../theme';
 import type {Action} from '../basics/Button';
@@ -132,6 +132,8 @@ export function PagedList<Item>({
         // The default keeps the old first row in view, which hides a new record above it.
         maintainVisibleContentPosition={{disabled: true}}
         keyboardShouldPersistTaps="handled"
+        // The keyboard of a search field in the header would cover the last rows.
+        onScrollBeginDrag={Keyboard.dismiss}
         refreshControl={refreshControl}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}

@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
 
-import type {ColorName} from '../../theme';
+import {useTheme, type ColorName} from '../../theme';
 import {convertToPaise, formatMoney, type Paise} from '../../utils';
-import {Text, type TextProps} from '../basics/Text';
+import {MAX_FONT_SCALE, Text, type TextProps} from '../basics/Text';
 
 interface AmountProps extends Omit<TextProps, 'children'> {
   /** Paise, or the API's decimal string. */
@@ -21,12 +22,22 @@ function getAmountColor(paise: Paise, showPlus: boolean): ColorName {
 export function Amount({
   value,
   showPlus = false,
+  variant = 'rowTitle',
+  style,
   ...props
 }: AmountProps): ReactElement {
   const paise = convertToPaise(value);
+  const {lineHeight} = useTheme().theme.typography.variants[variant];
+  const scale = Math.min(
+    useWindowDimensions().fontScale,
+    props.maxFontSizeMultiplier ?? MAX_FONT_SCALE,
+  );
+  // In a box that rounding leaves shorter than lineHeight, no font size fits, and React Native draws 4 pt text.
+  const roundingSlack = {minHeight: lineHeight * scale + 1, marginBottom: -1};
   return (
     <Text
-      variant="rowTitle"
+      variant={variant}
+      style={[roundingSlack, style]}
       numberOfLines={1}
       adjustsFontSizeToFit
       {...props}

@@ -1,131 +1,98 @@
 import {
   createContext,
-  useCallback,
   useContext,
+  useEffect,
+  useMemo,
   useRef,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {useTranslation} from 'react-i18next';
-import {Keyboard, ScrollView, View} from 'react-native';
-import Animated, {FadeIn} from 'react-native-reanimated';
+import {Keyboard} from 'react-native';
 
-import {makeStyles, radius, spacing} from '../../theme';
-import {Button} from '../basics/Button';
-import {Text} from '../basics/Text';
-import {IsConfirmOpenContext} from './IsConfirmOpenContext';
-import {Overlay, OVERLAY_ANIMATION_MS} from './Overlay';
-
-export interface ConfirmOptions {
-  title: string;
-  message?: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-}
+import {
+  ConfirmDialog,
+  type ConfirmDialogProps,
+  type ConfirmOptions,
+} from './ConfirmDialog';
+import {DialogContext} from './DialogContext';
+import {Overlay} from './Overlay';
 
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
-interface ConfirmDialogProps extends ConfirmOptions {
-  onAnswer: (isConfirmed: boolean) => void;
+interface ConfirmContextValue {
+  confirm: Confirm;
+  /** Takes the dialog's rendering over from the provider. Returns the function that hands it back. */
+  registerHost: () => () => void;
 }
 
-const ConfirmContext = createContext<Confirm | null>(null);
-
-function ConfirmDialog({
-  title,
-  message,
-  confirmLabel,
-  cancelLabel,
-  isDestructive,
-  onAnswer,
-}: ConfirmDialogProps): ReactElement {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  return (
-    <Overlay onClose={() => onAnswer(false)} style={styles.overlay}>
-      <Animated.View
-        testID="confirm-dialog"
-        entering={FadeIn.duration(OVERLAY_ANIMATION_MS)}
-        style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.stack}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          {message !== undefined && (
-            <Text color="textSecondary">{message}</Text>
-          )}
-        </ScrollView>
-        <View style={styles.stack}>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            onPress={() => onAnswer(true)}
-          />
-          <Button
-            label={cancelLabel ?? t('actions.cancel')}
-            variant="tonal"
-            onPress={() => onAnswer(false)}
-          />
-        </View>
-      </Animated.View>
-    </Overlay>
-  );
-}
+const ConfirmContext = createContext<ConfirmContextValue | null>(null);
 
 export function ConfirmProvider({
   children,
 }: {
   children: ReactNode;
 }): ReactElement {
-  const [options, setOptions] = useState<ConfirmOptions | null>(null);
+  const [dialog, setDialog] = useState<ConfirmDialogProps | null>(null);
+  const [hostCount, setHostCount] = useState(0);
   const resolveRef = useRef<(isConfirmed: boolean) => void>(null);
 
-  const confirm = useCallback<Confirm>(nextOptions => {
-    // A replaced question counts as cancelled, so that its caller does not wait forever.
-    resolveRef.current?.(false);
-    Keyboard.dismiss();
-    setOptions(nextOptions);
-    return new Promise(resolve => {
-      resolveRef.current = resolve;
-    });
-  }, []);
-
-  function handleAnswer(isConfirmed: boolean): void {
-    setOptions(null);
-    resolveRef.current?.(isConfirmed);
-  }
+  const controls = useMemo<ConfirmContextValue>(
+    () => ({
+      confirm(options) {
+        // A replaced question counts as cancelled, so that its caller does not wait forever.
+        resolveRef.current?.(false);
+        Keyboard.dismiss();
+        return new Promise(resolve => {
+          resolveRef.current = resolve;
+          setDialog({
+            ...options,
+            onAnswer(isConfirmed) {
+              setDialog(null);
+              resolve(isConfirmed);
+            },
+          });
+        });
+      },
+      registerHost() {
+        setHostCount(count => count + 1);
+        return () => setHostCount(count => count - 1);
+      },
+    }),
+    [],
+  );
 
   return (
-    <ConfirmContext value={confirm}>
-      <IsConfirmOpenContext value={options !== null}>
-        {children}
-      </IsConfirmOpenContext>
-      {options && <ConfirmDialog {...options} onAnswer={handleAnswer} />}
+    <ConfirmContext value={controls}>
+      <DialogContext value={dialog}>{children}</DialogContext>
+      {dialog && hostCount === 0 && (
+        <Overlay position="center" onClose={() => dialog.onAnswer(false)}>
+          <ConfirmDialog {...dialog} />
+        </Overlay>
+      )}
     </ConfirmContext>
   );
 }
 
-/** Returns a function that opens the dialog and resolves to whether the user confirmed. */
-export function useConfirm(): Confirm {
-  const confirm = useContext(ConfirmContext);
-  if (!confirm) {
-    throw new Error('useConfirm requires a ConfirmProvider ancestor');
+function useConfirmContext(): ConfirmContextValue {
+  const context = useContext(ConfirmContext);
+  if (!context) {
+    throw new Error('ConfirmContext requires a ConfirmProvider ancestor');
   }
-  return confirm;
+  return context;
 }
 
-const useStyles = makeStyles(({colors}) => ({
-  overlay: {alignItems: 'center', justifyContent: 'center'},
-  dialog: {
-    width: '86%',
-    maxWidth: 360,
-    maxHeight: '80%',
-    gap: spacing.xl,
-    padding: spacing.xl,
-    borderRadius: radius.sheet,
-    backgroundColor: colors.card,
-  },
-  stack: {gap: spacing.sm},
-}));
+/** Returns a function that opens the dialog and resolves to whether the user confirmed. */
+export function useConfirm(): Confirm {
+  return useConfirmContext().confirm;
+}
+
+/**
+ * Returns the open dialog, for the caller to render in its own modal. iOS does
+ * not present a second modal from the same screen, and never retries.
+ */
+export function useHostedDialog(): ConfirmDialogProps | null {
+  const {registerHost} = useConfirmContext();
+  useEffect(registerHost, [registerHost]);
+  return useContext(DialogContext);
+}

@@ -1,11 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {
-  Modal,
-  Pressable,
-  StyleSheet,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {Modal, Pressable, StyleSheet} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated, {FadeIn} from 'react-native-reanimated';
 
@@ -16,7 +10,7 @@ export const OVERLAY_ANIMATION_MS = 180;
 interface OverlayProps {
   onClose: () => void;
   children: ReactNode;
-  style: StyleProp<ViewStyle>;
+  position: 'center' | 'bottom';
 }
 
 /**
@@ -26,7 +20,7 @@ interface OverlayProps {
 export function Overlay({
   onClose,
   children,
-  style,
+  position,
 }: OverlayProps): ReactElement {
   const styles = useStyles();
   return (
@@ -42,7 +36,7 @@ export function Overlay({
       <KeyboardAvoidingView
         behavior="padding"
         onAccessibilityEscape={() => onClose()}
-        style={[styles.container, style]}>
+        style={styles[position]}>
         <Pressable
           aria-hidden
           accessible={false}
@@ -63,5 +57,6 @@ const useStyles = makeStyles(({colors}) => ({
     height: '100%',
     backgroundColor: colors.scrim,
   },
-  container: {flex: 1},
+  center: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  bottom: {flex: 1, justifyContent: 'flex-end'},
 }));

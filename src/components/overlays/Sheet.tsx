@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
@@ -7,6 +8,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, radius, spacing} from '../../theme';
 import {IconButton} from '../basics/IconButton';
 import {Text} from '../basics/Text';
+import {ConfirmDialog} from './ConfirmDialog';
+import {useHostedDialog} from './ConfirmProvider';
 import {Overlay, OVERLAY_ANIMATION_MS} from './Overlay';
 
 export interface SheetControlProps {
@@ -21,26 +24,26 @@ interface SheetProps extends SheetControlProps {
   footer?: ReactNode;
 }
 
-/** A bottom sheet. Its children unmount when it closes. */
-export function Sheet({
-  isVisible,
+function SheetOverlay({
   onClose,
   title,
   children,
   footer,
-}: SheetProps): ReactElement | null {
+}: SheetProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
-  if (!isVisible) {
-    return null;
-  }
+  const dialog = useHostedDialog();
   return (
-    <Overlay onClose={onClose} style={styles.overlay}>
+    <Overlay
+      position={dialog ? 'center' : 'bottom'}
+      onClose={dialog ? () => dialog.onAnswer(false) : onClose}>
+      {dialog && <ConfirmDialog {...dialog} />}
       <Animated.View
         entering={FadeInDown.duration(OVERLAY_ANIMATION_MS)}
         style={[
           styles.sheet,
+          dialog && styles.hidden,
           {marginTop: top + spacing.xl, paddingBottom: bottom + spacing.md},
         ]}>
         <View style={styles.header}>
@@ -64,8 +67,15 @@ export function Sheet({
   );
 }
 
+/** A bottom sheet. Its children unmount when it closes. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  // A modal would stay above a screen that opens after it, such as the record of a tapped alert.
+  const isFocused = useIsFocused();
+  return props.isVisible && isFocused ? <SheetOverlay {...props} /> : null;
+}
+
 const useStyles = makeStyles(({colors}) => ({
-  overlay: {justifyContent: 'flex-end'},
+  hidden: {display: 'none'},
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

@@ -44,6 +44,8 @@ export const expense = {
       'Your cash will go below zero, and the business will owe you {{amount}}.',
     overspendConfirm: 'Submit anyway',
     saved: 'Expense saved',
+    restored:
+      'Rokad closed before you submitted this expense. Check the bill photos and submit it.',
     savedOffline: 'Saved. It will be sent when you are online.',
     updated: 'Changes saved',
     resubmitted: 'Sent for review again',

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import axios from 'axios';
+import {AppState} from 'react-native';
 
 import type {Connectivity, Network} from '../network';
 
@@ -7,9 +8,22 @@ export function createConnectivity(): Connectivity {
   // The default probe polls a Google address. The app's own requests show reachability.
   NetInfo.configure({reachabilityShouldRun: () => false});
   return {
-    subscribe: listener =>
+    subscribe(listener) {
       // An unknown state (null) counts as connected, so that requests are attempted.
-      NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+      const unsubscribe = NetInfo.addEventListener(state =>
+        listener(state.isConnected !== false),
+      );
+      // iOS reports no change that happens in the background, such as leaving airplane mode.
+      const subscription = AppState.addEventListener('change', appState => {
+        if (appState === 'active') {
+          NetInfo.refresh();
+        }
+      });
+      return () => {
+        unsubscribe();
+        subscription.remove();
+      };
+    },
   };
 }
 

@@ -14,6 +14,7 @@ import {useDrafts, useLoadState, useOwnTimeline} from '../../hooks';
 import {CashActions} from './CashActions';
 import {CashSummaryCard} from './CashSummaryCard';
 import {SyncProblemBanner} from './SyncProblemBanner';
+import {useReopenInterruptedForm} from './useReopenInterruptedForm';
 
 export function EmployeeHomeScreen(): ReactElement {
   const {t} = useTranslation('expense');
@@ -21,6 +22,7 @@ export function EmployeeHomeScreen(): ReactElement {
   const dashboardQuery = useLoadState(useGetEmployeeDashboardQuery());
   const timelineQuery = useOwnTimeline();
   const drafts = useDrafts();
+  useReopenInterruptedForm();
   const dashboard = dashboardQuery.data;
   const errorMessage =
     timelineQuery.errorMessage ??

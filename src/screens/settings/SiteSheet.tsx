@@ -1,5 +1,5 @@
 import {yupResolver} from '@hookform/resolvers/yup';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
@@ -36,7 +36,7 @@ export function SiteSheet({site, onClose}: SiteSheetProps): ReactElement {
   const [updateSite] = useUpdateSiteMutation();
   const showToast = useToast();
   const confirmDiscard = useConfirmDiscard();
-  const [isVisible, setIsVisible] = useState(true);
+
   const {control, handleSubmit, setError, formState} = useForm({
     resolver: yupResolver(schema),
     defaultValues: {name: site?.name ?? ''},
@@ -45,12 +45,8 @@ export function SiteSheet({site, onClose}: SiteSheetProps): ReactElement {
   const errorMessage = errors.root?.message;
 
   async function requestClose(): Promise<void> {
-    // iOS shows one modal at a time, so the sheet hides during the question.
-    setIsVisible(false);
     if (!isDirty || (await confirmDiscard())) {
       onClose();
-    } else {
-      setIsVisible(true);
     }
   }
 
@@ -74,7 +70,7 @@ export function SiteSheet({site, onClose}: SiteSheetProps): ReactElement {
 
   return (
     <Sheet
-      isVisible={isVisible}
+      isVisible
       onClose={requestClose}
       title={t(site ? 'sites.edit' : 'sites.add')}
       footer={

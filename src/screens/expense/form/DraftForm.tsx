@@ -6,17 +6,14 @@ import {
   useDraftActions,
   useIsOnline,
 } from '../../../hooks';
+import type {ExpenseInput} from '../../../navigation/types';
 import {ExpenseForm} from './ExpenseForm';
-import {
-  isLocalPhoto,
-  type ExpenseValues,
-  type InitialValues,
-} from './formValues';
+import {isLocalPhoto, type ExpenseValues} from './formValues';
 import {useExpenseForm} from './useExpenseForm';
 
 interface DraftFormProps {
   draftId: string;
-  initialValues: InitialValues;
+  initialValues: ExpenseInput;
   notice?: ReactNode;
 }
 

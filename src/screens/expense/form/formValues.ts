@@ -28,11 +28,6 @@ export interface ExpenseValues {
   note: string;
 }
 
-/** A member's first expense starts without a category. */
-export type InitialValues = Omit<ExpenseValues, 'category'> & {
-  category?: Category;
-};
-
 export type ExpenseFields = Pick<
   ExpenseListItem,
   'amount' | 'category' | 'date' | 'note' | 'site_id'

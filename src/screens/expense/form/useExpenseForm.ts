@@ -1,18 +1,18 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 
-import {
-  expenseSchema,
-  type ExpenseValues,
-  type InitialValues,
-} from './formValues';
+import type {ExpenseInput} from '../../../navigation/types';
+import {expenseSchema, type ExpenseValues} from './formValues';
+import {useInputBackup} from './useInputBackup';
 
 export type ExpenseFormState = UseFormReturn<ExpenseValues>;
 
 /** Reads `initialValues` once, so a refetch never replaces what the user typed. */
-export function useExpenseForm(initialValues: InitialValues): ExpenseFormState {
-  return useForm<ExpenseValues>({
+export function useExpenseForm(initialValues: ExpenseInput): ExpenseFormState {
+  const form = useForm<ExpenseValues>({
     defaultValues: initialValues,
     resolver: yupResolver(expenseSchema),
   });
+  useInputBackup(form);
+  return form;
 }
