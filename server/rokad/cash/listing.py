@@ -3,11 +3,11 @@
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
-from sqlalchemy.orm import aliased
 from sqlmodel import col
 
 from rokad.cash.errors import CashNotFoundError
-from rokad.cash.models import BALANCE_SIGNS, CashAssignment, CashReceipt
+from rokad.cash.models import BALANCE_SIGNS, CashAssignment
+from rokad.cash.revisions import CONFIRMED_AT, CORRECTION_SUM
 from rokad.cash.schemas import (
     CashAssignmentDetailResponse,
     CashAssignmentResponse,
@@ -20,14 +20,6 @@ from rokad.core.queries import AnySelect, fetch_row, fetch_rows, get_visibility_
 from rokad.core.schemas import Page
 from rokad.members.models import Member
 
-Correction = aliased(CashAssignment, name="correction")
-CORRECTS_ORIGINAL = col(Correction.original_id) == CashAssignment.id
-CORRECTION_SUM = select(func.coalesce(func.sum(Correction.amount), 0)).where(CORRECTS_ORIGINAL)
-CURRENT_REVISION = select(func.count()).where(CORRECTS_ORIGINAL).correlate_except(Correction)
-CONFIRMED_AT = select(col(CashReceipt.confirmed_at)).where(
-    col(CashReceipt.cash_assignment_id) == CashAssignment.id,
-    col(CashReceipt.revision) == CURRENT_REVISION.scalar_subquery(),
-)
 IS_HOLDER = col(Member.id) == CashAssignment.member_id
 
 SELECT_ORIGINALS = select(

@@ -11,6 +11,7 @@ from sqlmodel import col
 
 from rokad.expenses.models import Expense
 from rokad.gateways.blob_store import BlobNotFoundError, BlobStore
+from rokad.members.conditions import belongs_to_member
 from rokad.members.models import Member
 from rokad.photos.models import ReceiptPhoto
 from rokad.reports.bill_names import build_bill_name
@@ -58,7 +59,7 @@ async def fetch_bills(connection: AsyncConnection, report_filter: ReportFilter) 
             col(ReceiptPhoto.position),
             col(ReceiptPhoto.blob_path),
         )
-        .join(Member, col(Member.id) == Expense.member_id)
+        .join(Member, belongs_to_member(Expense))
         .join(ReceiptPhoto, col(ReceiptPhoto.expense_id) == Expense.id)
         .where(report_filter.match_expenses(), col(ReceiptPhoto.position).is_not(None))
         .order_by(col(Expense.date), col(Expense.created_at), col(Expense.id))

@@ -5,12 +5,14 @@ from dataclasses import dataclass
 from typing import Any
 
 from sqlalchemy import Result, Row, func, select
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncResult
 from sqlalchemy.orm import aliased
-from sqlmodel import and_, col
+from sqlmodel import col
 
-from rokad.cash.models import CashAssignment, CashReceipt
+from rokad.cash.models import CashAssignment
+from rokad.cash.revisions import CONFIRMED_AT
 from rokad.expenses.models import Expense
+from rokad.members.conditions import belongs_to_member
 from rokad.members.models import Member
 from rokad.organizations.models import Organization
 from rokad.photos.models import ReceiptPhoto
@@ -20,6 +22,8 @@ from rokad.reports.schemas import ReportResponse, StatementLine
 from rokad.reports.statement import fetch_statement
 from rokad.reports.totals import fetch_totals
 from rokad.sites.models import Site
+
+BATCH_SIZE = 1000
 
 ExportRow = Row[*tuple[Any, ...]]
 
@@ -78,7 +82,8 @@ async def _fetch_expenses(
         .where(col(ReceiptPhoto.expense_id) == Expense.id, col(ReceiptPhoto.position).is_not(None))
         .scalar_subquery()
     )
-    result: Result[*tuple[Any, ...]] = await connection.execute(
+    # Batches keep the driver's copy of the whole result out of memory.
+    result: AsyncResult[*tuple[Any, ...]] = await connection.stream(
         select(
             col(Expense.id),
             col(Expense.date),
@@ -92,13 +97,13 @@ async def _fetch_expenses(
             col(reviewer.name).label("reviewer_name"),
             photo_positions.label("photo_positions"),
         )
-        .join(Member, col(Member.id) == Expense.member_id)
+        .join(Member, belongs_to_member(Expense))
         .outerjoin(reviewer, col(reviewer.id) == Expense.reviewed_by)
         .outerjoin(Site, col(Site.id) == Expense.site_id)
         .where(report_filter.match_expenses())
         .order_by(col(Expense.date), col(Expense.created_at), col(Expense.id))
     )
-    return result.all()
+    return [row async for batch in result.partitions(BATCH_SIZE) for row in batch]
 
 
 async def _fetch_cash_rows(
@@ -116,16 +121,9 @@ async def _fetch_cash_rows(
             col(CashAssignment.created_by_name),
             col(CashAssignment.created_at),
             col(Member.name).label("member_name"),
-            col(CashReceipt.confirmed_at),
+            CONFIRMED_AT.label("confirmed_at"),
         )
-        .join_from(CashAssignment, Member, col(Member.id) == CashAssignment.member_id)
-        .outerjoin(
-            CashReceipt,
-            and_(
-                CashReceipt.cash_assignment_id == entry_id,
-                CashReceipt.revision == CashAssignment.revision,
-            ),
-        )
+        .join_from(CashAssignment, Member, belongs_to_member(CashAssignment))
         .where(report_filter.match_cash())
         .order_by(
             col(CashAssignment.date), col(CashAssignment.revision), col(CashAssignment.created_at)

@@ -169,7 +169,7 @@ def _build_cash_row(revisions: list[ExportRow]) -> Sequence[Value]:
             f" on {corrected_at:%d %b %Y}: {correction.note}".removesuffix(": ")
         )
     is_assignment = original.kind is CashKind.ASSIGNMENT
-    confirmation = "Yes" if revisions[-1].confirmed_at else "No"
+    confirmation = "Yes" if original.confirmed_at else "No"
     return (
         original.date,
         original.member_name,
