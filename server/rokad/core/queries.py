@@ -37,8 +37,8 @@ async def fetch_row(context: TenantContext, statement: Executable, **params: Any
 async def force_custom_plans(context: TenantContext) -> None:
     """Makes PostgreSQL plan the transaction's statements for their actual parameter values.
 
-    A repeated statement otherwise gets a generic plan, which assumes an average business and a
-    short date range. JIT is turned off too, because it takes longer than it saves on reports.
+    A repeated statement otherwise gets a generic plan, which assumes a short date range
+    and average statuses. JIT is turned off too, because it costs more than it saves.
     """
     await execute_statement(context, FORCE_CUSTOM_PLANS)
 

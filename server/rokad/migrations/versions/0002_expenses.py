@@ -56,10 +56,9 @@ CREATE INDEX expense_member_pending_idx ON expense (org_id, member_id)
     INCLUDE (status, date, amount) WHERE status = 'pending';
 CREATE INDEX expense_reviewer_idx ON expense (org_id, reviewed_by) WHERE reviewed_by IS NOT NULL;
 CREATE INDEX expense_draft_idx ON expense (updated_at) WHERE status = 'draft_local';
--- A member or a site implies its business. Otherwise the planner multiplies their selectivities,
--- expects one row, and picks an index that does not give the page's order.
-CREATE STATISTICS expense_tenant_statistics (dependencies)
-    ON org_id, member_id, site_id FROM expense;
+-- The planner then estimates an unknown org_id as the largest business, and not the average one.
+-- Otherwise it takes org_id alone as selective, and scans a large business through any index.
+ALTER TABLE expense ALTER org_id SET (n_distinct = 1);
 
 CREATE TABLE receipt_photo (
     id uuid PRIMARY KEY,
@@ -149,7 +148,8 @@ CREATE POLICY edit ON expense FOR UPDATE
 CREATE POLICY review ON expense FOR UPDATE
     USING ((SELECT is_admin()) AND status IN ('pending', 'approved', 'rejected'));
 
--- The subqueries run under the policies of expense.
+-- The subqueries run under the policies of expense. OFFSET 0 keeps each a lookup by id. Without
+-- it the planner may hash all of the business's expenses.
 CREATE FUNCTION can_edit_expense(expense_id uuid) RETURNS boolean
 LANGUAGE plpgsql STABLE SET search_path = public, pg_temp AS $$
 BEGIN
@@ -164,7 +164,7 @@ ALTER TABLE receipt_photo ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT, DELETE, UPDATE (position, updated_at) ON receipt_photo TO rokad_app;
 CREATE POLICY tenant ON receipt_photo AS RESTRICTIVE USING (org_id = (SELECT current_org_id()));
 CREATE POLICY read ON receipt_photo FOR SELECT
-    USING (EXISTS (SELECT FROM expense WHERE expense.id = expense_id));
+    USING (EXISTS (SELECT FROM expense WHERE expense.id = expense_id OFFSET 0));
 CREATE POLICY add ON receipt_photo FOR INSERT WITH CHECK (can_edit_expense(expense_id));
 CREATE POLICY edit ON receipt_photo FOR UPDATE USING (can_edit_expense(expense_id));
 CREATE POLICY remove ON receipt_photo FOR DELETE USING (can_edit_expense(expense_id));
@@ -172,10 +172,10 @@ CREATE POLICY remove ON receipt_photo FOR DELETE USING (can_edit_expense(expense
 ALTER TABLE expense_event ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT ON expense_event TO rokad_app;
 CREATE POLICY follow_expense ON expense_event
-    USING (EXISTS (SELECT FROM expense WHERE expense.id = expense_id))
+    USING (EXISTS (SELECT FROM expense WHERE expense.id = expense_id OFFSET 0))
     WITH CHECK (
         actor_member_id = (SELECT current_member_id())
-        AND EXISTS (SELECT FROM expense WHERE expense.id = expense_id)
+        AND EXISTS (SELECT FROM expense WHERE expense.id = expense_id OFFSET 0)
     );
 """
 

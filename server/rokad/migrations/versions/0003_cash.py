@@ -33,6 +33,8 @@ CREATE INDEX cash_assignment_date_idx ON cash_assignment (org_id, date, created_
 CREATE INDEX cash_assignment_member_date_idx
     ON cash_assignment (org_id, member_id, date, created_at, id) INCLUDE (kind, amount);
 CREATE INDEX cash_assignment_creator_idx ON cash_assignment (org_id, created_by);
+-- As on expense, this makes the planner estimate an unknown org_id as the largest business.
+ALTER TABLE cash_assignment ALTER org_id SET (n_distinct = 1);
 
 CREATE TABLE cash_receipt (
     cash_assignment_id uuid,
@@ -83,14 +85,14 @@ CREATE POLICY read ON cash_assignment FOR SELECT
 CREATE POLICY add ON cash_assignment FOR INSERT
     WITH CHECK ((SELECT is_admin()) AND created_by = (SELECT current_member_id()));
 
--- The subqueries run under the policies of cash_assignment.
+-- The subqueries run under the policies of cash_assignment. OFFSET 0 keeps each a lookup by id.
 ALTER TABLE cash_receipt ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT ON cash_receipt TO rokad_app;
 CREATE POLICY follow_cash_assignment ON cash_receipt
-    USING (EXISTS (SELECT FROM cash_assignment WHERE id = cash_assignment_id))
+    USING (EXISTS (SELECT FROM cash_assignment WHERE id = cash_assignment_id OFFSET 0))
     WITH CHECK (EXISTS (
         SELECT FROM cash_assignment
-        WHERE id = cash_assignment_id AND member_id = (SELECT current_member_id())
+        WHERE id = cash_assignment_id AND member_id = (SELECT current_member_id()) OFFSET 0
     ));
 
 ALTER TABLE cash_request ENABLE ROW LEVEL SECURITY;
