@@ -155,6 +155,7 @@ scene('employee/sync-offline', async context => {
   await addDraft(context, '60');
   await page.getByTestId('draft-row').click();
   await expect(page.getByText(t('sync:offline'))).toBeVisible();
+  await expect(page.getByText(t('expense:form.savedOffline'))).toBeHidden();
 });
 
 scene('employee/sync-unsent', async context => {

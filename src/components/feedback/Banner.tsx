@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   body: {flex: 1, paddingVertical: spacing.md},
-  action: {maxWidth: '40%'},
+  action: {maxWidth: '40%', justifyContent: 'flex-end'},
   stacked: {flexWrap: 'wrap', rowGap: 0},
   stackedAction: {
     width: '100%',

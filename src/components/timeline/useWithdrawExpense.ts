@@ -21,6 +21,7 @@ export function useWithdrawExpense(): (
       title: t('withdraw.title'),
       message: t('withdraw.message', {amount: formatMoney(amount)}),
       confirmLabel: t('actions.withdraw'),
+      cancelLabel: t('withdraw.keep'),
       isDestructive: true,
     });
     if (isConfirmed) {

@@ -8,6 +8,7 @@ export const expense = {
     title: 'Withdraw this expense?',
     message:
       '{{amount}} will count as still with you. You cannot undo this or edit the expense later.',
+    keep: 'Keep expense',
     success: 'Expense withdrawn',
   },
   home: {
@@ -49,8 +50,7 @@ export const expense = {
     savedOffline: 'Saved. It will be sent when you are online.',
     updated: 'Changes saved',
     resubmitted: 'Sent for review again',
-    offline:
-      'You are offline. Connect to the internet to save changes to this expense.',
+    offline: 'You are offline. Connect to save your changes.',
     approved: 'This expense is approved, so it can no longer be changed.',
     withdrawn: 'This expense was withdrawn, so it can no longer be changed.',
     draftSentTitle: 'This expense cannot be changed right now',

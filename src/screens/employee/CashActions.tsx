@@ -22,6 +22,9 @@ export function CashActions({
   const {t} = useTranslation(['expense', 'cash']);
   const {navigate} = useNavigation();
   const {is_low_balance: isLowBalance, open_cash_request: request} = dashboard;
+  const balance = parseApiAmount(dashboard.balance);
+  // The balance card explains a negative balance, so the banner would add only its action.
+  const hasWarning = isLowBalance && !(request && balance < 0);
   const requestAction: Action = {
     label: t('cash:request.action'),
     onPress: () => navigate('RequestCash'),
@@ -29,14 +32,10 @@ export function CashActions({
 
   return (
     <>
-      {isLowBalance && (
+      {hasWarning && (
         <Banner
           tone="danger"
-          message={t(
-            parseApiAmount(dashboard.balance) > 0
-              ? 'home.lowBalance'
-              : 'home.noBalance',
-          )}
+          message={t(balance > 0 ? 'home.lowBalance' : 'home.noBalance')}
           action={request ? undefined : requestAction}
         />
       )}

@@ -93,7 +93,7 @@ test('waits for a connection and keeps what was typed', async () => {
 
   await setConnected(false);
 
-  expect(screen.getByText(/Connect to the internet to save/)).toBeOnTheScreen();
+  expect(screen.getByText(/Connect to save your changes/)).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Save changes'})).toBeDisabled();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1030');
 });
