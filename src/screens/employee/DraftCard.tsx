@@ -38,12 +38,8 @@ export function DraftCard({draft}: {draft: Draft}): ReactElement {
             t('photoCount', {count: photoIds.length}),
           )}
           leading={<CategoryIcon category={category} />}
-          trailing={
-            <>
-              <Amount value={amount} />
-              <DraftBadge status={status} />
-            </>
-          }
+          badge={<DraftBadge status={status} />}
+          trailing={<Amount value={amount} />}
         />
         {error && (
           <FieldError message={getErrorMessage(error)} style={styles.message} />

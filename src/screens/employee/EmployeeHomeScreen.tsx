@@ -48,8 +48,8 @@ export function EmployeeHomeScreen(): ReactElement {
             </SkeletonGroup>
           )}
           {dashboard && <CashSummaryCard dashboard={dashboard} />}
-          {dashboard && <CashActions dashboard={dashboard} />}
           <SyncProblemBanner drafts={drafts} />
+          {dashboard && <CashActions dashboard={dashboard} />}
           {hasOnlyCashEntries && (
             <Banner
               tone="primary"
