@@ -65,6 +65,9 @@ const useStyles = makeStyles(({colors}) => ({
     gap: spacing.xl,
     padding: spacing.xl,
     borderRadius: radius.sheet,
+    // In the dark theme, the scrim alone does not separate the dialog from the cards behind it.
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.card,
   },
   stack: {gap: spacing.sm},
