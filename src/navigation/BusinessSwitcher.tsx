@@ -4,8 +4,9 @@ import {useTranslation} from 'react-i18next';
 
 import {
   Button,
-  IconButton,
   OptionSheet,
+  RowGroup,
+  SettingsRow,
   useToast,
   type SheetControlProps,
 } from '../components';
@@ -68,18 +69,19 @@ export function BusinessSheet(sheetProps: SheetControlProps): ReactElement {
   );
 }
 
-/** The switcher for a stack header. */
-export function BusinessSwitcherButton(): ReactElement {
+/** The switcher for a screen without the tab header. */
+export function BusinessSwitcherRow(): ReactElement {
   const {t} = useTranslation('navigation');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
-      <IconButton
-        icon="swap-horizontal"
-        color="onPrimary"
-        label={t('switcher.title')}
-        onPress={() => setIsSheetVisible(true)}
-      />
+      <RowGroup>
+        <SettingsRow
+          icon="storefront-outline"
+          label={t('switcher.title')}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      </RowGroup>
       <BusinessSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}

@@ -29,7 +29,6 @@ import {DataDeletionScreen} from '../screens/settings/DataDeletionScreen';
 import {ProfileScreen} from '../screens/settings/ProfileScreen';
 import {SitesScreen} from '../screens/settings/SitesScreen';
 import {SubscribeScreen} from '../screens/settings/SubscribeScreen';
-import {BusinessSwitcherButton} from './BusinessSwitcher';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './types';
 
@@ -108,11 +107,7 @@ export function getSignedInScreens(
   if (!membership.active) {
     return (
       <>
-        <Stack.Screen
-          name="AccessEnded"
-          component={AccessEndedScreen}
-          options={{headerRight: () => <BusinessSwitcherButton />}}
-        />
+        <Stack.Screen name="AccessEnded" component={AccessEndedScreen} />
         {accountScreens}
       </>
     );

@@ -1,7 +1,14 @@
 import {NO_DEFAULT_SERVER_STORAGE_KEY} from '../../dev/platform/defaultServer';
 import type {AccountResponse} from '../../src/api/generated';
 import {buildDeletionRequest} from '../factories';
-import {createEmail, expect, scene, signIn, type SceneContext} from './support';
+import {
+  createEmail,
+  expect,
+  goOffline,
+  scene,
+  signIn,
+  type SceneContext,
+} from './support';
 
 async function submitEmail({page, openApp, t}: SceneContext, email: string) {
   await openApp(null);
@@ -35,6 +42,16 @@ scene('auth/email-error', async context => {
   const {page, network} = context;
   await network.failRequests('POST /auth/request', 503, 'email_unavailable');
   await submitEmail(context, createEmail());
+  await expect(page.getByRole('alert')).toBeVisible();
+});
+
+scene('auth/email-offline', async ({page, openApp, t}) => {
+  await openApp(null);
+  await page
+    .getByLabel(t('common:fields.email'), {exact: true})
+    .fill(createEmail());
+  await goOffline(page);
+  await page.getByRole('button', {name: t('auth:email.submit')}).click();
   await expect(page.getByRole('alert')).toBeVisible();
 });
 

@@ -114,6 +114,14 @@ scene('settings/sites-error', async context => {
   await openSites(context);
 });
 
+scene('settings/site-validation', async context => {
+  const {page, t} = context;
+  await openSites(context);
+  await pressButton(context, t('settings:sites.add'));
+  await pressButton(context, t('common:actions.save'));
+  await expect(page.getByRole('alert')).toBeVisible();
+});
+
 scene('settings/site-edit', async context => {
   const {data} = await context.business.admin.api.get('/sites');
   await openSites(context);
@@ -126,6 +134,13 @@ scene('settings/plan-trial', async context => {
 });
 
 scene('settings/plan-expired', openExpiredPlan);
+
+scene('settings/plan-offline', async context => {
+  await openExpiredPlan(context);
+  await context.network.waitUntilIdle();
+  await goOffline(context.page);
+  await expect(context.page.getByText(context.t('plan:offline'))).toBeVisible();
+});
 
 scene('settings/plan-active', async context => {
   await overrideMembership(context, {

@@ -30,7 +30,7 @@ export function FilterPill({
           variant="small"
           color="link"
           numberOfLines={1}
-          style={styles.label}>
+          style={[styles.label, icon && styles.labelAfterIcon]}>
           {label}
         </Text>
         <Icon name="menu-down" size={18} color="link" />
@@ -76,4 +76,5 @@ const useStyles = makeStyles(({colors}) => ({
     backgroundColor: colors.card,
   },
   label: {flexShrink: 1},
+  labelAfterIcon: {marginLeft: spacing.xs},
 }));

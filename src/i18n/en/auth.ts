@@ -32,7 +32,7 @@ export const auth = {
   create: {
     title: 'Set up your business',
     message: 'Free for 14 days. No card needed.',
-    firstMessage: 'Free for 14 days. If you are an employee, see below.',
+    firstMessage: 'Free for 14 days. Employees, see below.',
     submit: 'Create business',
     created: 'Your business is ready',
   },
@@ -47,7 +47,7 @@ export const auth = {
     deactivated: {
       title: 'Your access has ended',
       message:
-        'You were deactivated in {{business}}. If this is a mistake, ask your admin to reactivate you.',
+        'An admin of {{business}} deactivated your account. If this is a mistake, ask them to reactivate it.',
     },
     deletion: {
       title: 'Your data will be deleted',

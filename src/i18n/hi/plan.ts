@@ -16,7 +16,7 @@ export const plan: typeof english = {
     planTitle: 'आपका प्लान खत्म हो गया',
     admin: 'आप अब भी सब कुछ देख और डाउनलोड कर सकते हैं।',
     employee: 'आप अब भी खर्च जोड़ सकते हैं।',
-    continue: 'मेरे रिकॉर्ड देखें',
+    continue: 'अपने रिकॉर्ड देखें',
   },
   benefits: {
     title: 'प्लान के साथ',
@@ -24,7 +24,7 @@ export const plan: typeof english = {
     cash: 'अपनी टीम को कैश दें',
     review: 'खर्च मंज़ूर या नामंज़ूर करें',
   },
-  price: {month: '{{price}} प्रति माह', year: '{{price}} प्रति साल'},
+  price: {month: '{{price}} महीना', year: '{{price}} सालाना'},
   renewal: {month: 'हर महीने रिन्यू होगा', year: 'हर साल रिन्यू होगा'},
   subscribe: 'प्लान लें',
   offline: 'प्लान के लिए इंटरनेट चालू करें',

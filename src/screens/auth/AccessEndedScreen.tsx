@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {MembershipResponse} from '../../api';
 import {Banner, EmptyState, Screen} from '../../components';
 import {useMembership, useRefresh, useUnsentDraftCount} from '../../hooks';
+import {BusinessSwitcherRow} from '../../navigation/BusinessSwitcher';
 import {AccountRows} from '../settings/AccountRows';
 import {formatDueDate} from '../settings/deletionRequest';
 import {CheckAccessButton} from './CheckAccessButton';
@@ -46,6 +47,7 @@ export function AccessEndedScreen(): ReactElement {
         />
       )}
       <CheckAccessButton unchangedMessage={t('access.unchanged')} />
+      <BusinessSwitcherRow />
       <AccountRows />
     </Screen>
   );

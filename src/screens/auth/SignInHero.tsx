@@ -38,7 +38,8 @@ export function SignInHero(): ReactElement {
 const useStyles = makeStyles(({colors}) => ({
   hero: {
     justifyContent: 'flex-end',
-    paddingHorizontal: spacing.xl,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.md,
     paddingTop: spacing.md,
     paddingBottom: spacing.xl,
     backgroundColor: colors.primary,

@@ -12,6 +12,12 @@ import {LANGUAGE_NAMES} from '../../i18n';
 import {APPEARANCES} from '../../theme';
 import {LanguageSheet} from './LanguageSheet';
 
+const APPEARANCE_ICONS = {
+  system: 'cellphone',
+  light: 'white-balance-sunny',
+  dark: 'weather-night',
+} as const;
+
 export function PhoneSection(): ReactElement {
   const {t} = useTranslation('settings');
   const {language, appearance, setAppearance} = usePreferences();
@@ -44,6 +50,7 @@ export function PhoneSection(): ReactElement {
         title={t('appearance.title')}
         options={APPEARANCES.map(value => ({
           value,
+          icon: APPEARANCE_ICONS[value],
           label: t(`appearance.${value}`),
         }))}
         selectedValue={appearance}

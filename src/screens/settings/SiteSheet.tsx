@@ -14,6 +14,7 @@ import {
   Banner,
   Button,
   Sheet,
+  Text,
   TextField,
   useConfirmDiscard,
   useToast,
@@ -89,13 +90,18 @@ export function SiteSheet({site, onClose}: SiteSheetProps): ReactElement {
               }
             />
           )}
+          {site && (
+            <Text variant="caption" color="textSecondary" align="center">
+              {t('sites.archiveHint')}
+            </Text>
+          )}
         </>
       }>
       <TextField
         control={control}
         name="name"
         label={t('sites.name')}
-        hint={t(site ? 'sites.archiveHint' : 'sites.nameHint')}
+        hint={site ? undefined : t('sites.nameHint')}
         autoCapitalize="words"
         autoFocus={!site}
       />

@@ -17,7 +17,7 @@ function renderInactive(fields: Partial<MembershipResponse> = {}) {
 }
 
 test.each([
-  [/You were deactivated in Sharma Electricals/, {}],
+  [/An admin of Sharma Electricals deactivated your account/, {}],
   [
     /deleted by 1 Jul 2026/,
     {deletion_request: buildDeletionRequest({due_at: '2026-06-30T19:00:00Z'})},
