@@ -24,27 +24,27 @@ ALERT_TYPES = {
 
 
 async def assign_cash(context: TenantContext, body: CashAssignmentCreate) -> CashAssignmentResponse:
-    async with change_balance(context, body.member_id) as change:
+    async with change_balance(context, body.member_id) as member:
         if stored := await _find_repeated_transfer(context, CashKind.ASSIGNMENT, body):
             return stored
         require_plan(context.actor)
-        _validate_transfer(context, change.member, body)
-        if not change.member.active:
+        _validate_transfer(context, member, body)
+        if not member.active:
             raise MemberDeactivatedError
-        assignment = await _record_transfer(context, CashKind.ASSIGNMENT, change.member, body)
+        assignment = await _record_transfer(context, CashKind.ASSIGNMENT, member, body)
         if body.cash_request_id:
             await fulfil_cash_request(context, body.cash_request_id, body.member_id, body.id)
     return assignment
 
 
 async def return_cash(context: TenantContext, body: CashReturnCreate) -> CashAssignmentResponse:
-    async with change_balance(context, body.member_id) as change:
+    async with change_balance(context, body.member_id) as member:
         if stored := await _find_repeated_transfer(context, CashKind.RETURN, body):
             return stored
-        _validate_transfer(context, change.member, body)
-        if body.amount > change.balance:
-            raise InsufficientBalanceError(f"A return cannot exceed the balance, {change.balance}.")
-        return await _record_transfer(context, CashKind.RETURN, change.member, body)
+        _validate_transfer(context, member, body)
+        if body.amount > member.balance:
+            raise InsufficientBalanceError(f"A return cannot exceed the balance, {member.balance}.")
+        return await _record_transfer(context, CashKind.RETURN, member, body)
 
 
 async def _find_repeated_transfer(

@@ -16,9 +16,11 @@ class TextEnum(TypeDecorator[StrEnum]):
     def __init__(self, enum_class: type[StrEnum]) -> None:
         super().__init__()
         self.enum_class = enum_class
+        # A lookup is several times faster than calling the class, and runs for each fetched value.
+        self._members = {member.value: member for member in enum_class}
 
     def process_result_value(self, value: str | None, dialect: Dialect) -> StrEnum | None:
-        return None if value is None else self.enum_class(value)
+        return None if value is None else self._members[value]
 
 
 def text_column(**options: Any) -> Any:

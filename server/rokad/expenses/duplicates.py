@@ -15,6 +15,7 @@ from rokad.core.enums import ExpenseStatus
 from rokad.core.queries import AnySelect, fetch_rows
 from rokad.expenses.models import Expense
 from rokad.expenses.schemas import DuplicateResponse
+from rokad.members.conditions import IS_PENDING_EXPENSE
 from rokad.members.models import Member
 from rokad.photos.models import ReceiptPhoto
 
@@ -24,7 +25,6 @@ Original = aliased(Expense, name="original")
 OwnPhoto = aliased(ReceiptPhoto, name="own_photo")
 OriginalPhoto = aliased(ReceiptPhoto, name="original_photo")
 
-IS_PENDING = col(Expense.status) == ExpenseStatus.PENDING
 HAS_PRECEDENCE = and_(
     Original.id != Expense.id,
     or_(
@@ -51,7 +51,7 @@ HAS_SAME_PHOTO = and_(
 )
 
 IS_POSSIBLE_DUPLICATE = and_(
-    IS_PENDING,
+    IS_PENDING_EXPENSE,
     or_(
         exists().where(HAS_SAME_AMOUNT_AND_DATE, HAS_PRECEDENCE),
         exists().where(HAS_SAME_PHOTO, HAS_PRECEDENCE),
@@ -67,7 +67,7 @@ SELECT_ORIGINALS: AnySelect = select(
 ).where(
     col(Expense.id) == bindparam("expense_id"),
     col(Member.id) == Original.member_id,
-    IS_PENDING,
+    IS_PENDING_EXPENSE,
     HAS_PRECEDENCE,
 )
 SELECT_MATCHES = union_all(

@@ -2,7 +2,6 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
@@ -25,14 +24,6 @@ LOCK_MEMBER = (
 SELECT_BALANCE = select(col(Member.balance)).where(Member.id == bindparam("member_id"))
 
 
-@dataclass
-class BalanceChange:
-    """`balance` is the old balance inside the `change_balance` block, and the new one after it."""
-
-    member: Member
-    balance: Decimal
-
-
 def get_effective_threshold(threshold: Decimal | None, actor: Actor) -> Decimal:
     return actor.default_threshold if threshold is None else threshold
 
@@ -48,19 +39,19 @@ async def lock_member(context: TenantContext, member_id: UUID) -> Member:
 
 
 @asynccontextmanager
-async def change_balance(context: TenantContext, member_id: UUID) -> AsyncIterator[BalanceChange]:
+async def change_balance(context: TenantContext, member_id: UUID) -> AsyncIterator[Member]:
     """Wraps a write to the member's cash or expenses, and alerts if the balance runs low.
 
     The lock comes first: taken after the write it deadlocks, and without it concurrent writes
     miss or repeat the crossing. Read the records that the write depends on inside the block.
+    The yielded member keeps its old balance.
     """
     member = await lock_member(context, member_id)
     old_balance = member.balance
-    change = BalanceChange(member, old_balance)
-    yield change
+    yield member
     # The query flushes the block's pending changes, whose trigger updates the balance.
     result = await context.session.exec(SELECT_BALANCE, params={"member_id": member_id})
-    change.balance = result.one()
-    if change.balance <= get_effective_threshold(member.threshold, context.actor) < old_balance:
-        alert = Alert(NotificationType.LOW_BALANCE, member_id, member_id, amount=change.balance)
+    new_balance = result.one()
+    if new_balance <= get_effective_threshold(member.threshold, context.actor) < old_balance:
+        alert = Alert(NotificationType.LOW_BALANCE, member_id, member_id, amount=new_balance)
         await send_alert(context, alert, to_member=True, to_admins=True)

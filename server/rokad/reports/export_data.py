@@ -28,7 +28,8 @@ BATCH_SIZE = 1000
 ExportRow = Row[*tuple[Any, ...]]
 
 
-@dataclass(frozen=True)
+# `asyncio.run` builds the repr of its result, which would take 25 MB for the largest export.
+@dataclass(frozen=True, repr=False)
 class ExportData:
     """`member_name` and `site_name` are those that the filter selects, if any."""
 
