@@ -2,6 +2,7 @@ import {api} from '../api';
 import {reportIfRejected} from '../services/errorReporting';
 import {deleteHomeSnapshot} from '../services/homeSnapshotStorage';
 import {deleteInterruptedForm} from '../services/interruptedFormStorage';
+import {deletePendingEmail} from '../services/pendingSignInStorage';
 import {loadPreferences} from '../services/preferencesStorage';
 import {addRevocation} from '../services/revocationStorage';
 import {
@@ -53,6 +54,10 @@ export function signIn(token: string): AppThunk<Promise<void>> {
       organizationId: null,
     });
     dispatch(sessionStarted({token}));
+    await reportIfRejected(
+      platform.crashReporter,
+      deletePendingEmail(platform.keyValueStorage),
+    );
   };
 }
 

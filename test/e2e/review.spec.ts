@@ -1,5 +1,3 @@
-import type {Page} from '@playwright/test';
-
 import type {ExpenseWriteResponse} from '../../src/api/generated';
 import {
   assignCash,
@@ -11,45 +9,15 @@ import {
   submitExpense,
   test,
   waitUntilLive,
-  type Member,
 } from './support';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
-
-const getVisibleText = (page: Page, text: string | RegExp) =>
-  page.getByText(text, {exact: true}).filter({visible: true});
-
-async function openQueue(page: Page) {
-  await page.getByRole('tab', {name: /^Review/}).click();
-}
-
-async function openExpense(page: Page, amount: string) {
-  await openQueue(page);
-  await getButton(page, new RegExp(` · ${amount} · `))
-    .last()
-    .click();
-  await expect(getButton(page, 'Reject')).toBeEnabled();
-}
-
-async function getStatus(admin: Member, {id}: {id: string}) {
-  return (await admin.api.get(`/expenses/${id}`)).data.status;
-}
-
-function editAmount(
-  employee: Member,
-  {id, version, category, date, photos}: ExpenseWriteResponse,
-  amount: string,
-) {
-  const photo_ids = photos.map(photo => photo.id);
-  return employee.api.put(`/expenses/${id}`, {
-    version,
-    amount,
-    category,
-    date,
-    photo_ids,
-  });
-}
+import {getButton} from './support/controls';
+import {
+  editAmount,
+  getStatus,
+  getVisibleText,
+  openExpense,
+  openQueue,
+} from './support/review';
 
 let expense: ExpenseWriteResponse;
 let bill: Buffer;

@@ -24,8 +24,8 @@ import {
   TIMEOUT,
 } from '../fakes';
 import {addDefaultRoutes} from '../support/defaultRoutes';
+import {waitForRoute} from '../support/interactions';
 import {goBack, navigateTo, renderApp} from '../support/renderApp';
-import {waitForRoute} from './waitForRoute';
 
 describe('the first screen', () => {
   const inactiveAccount = buildAccount({

@@ -12,9 +12,12 @@ import {
   ORGANIZATION_ID,
 } from '../factories';
 import {createDeferredReply, createFakePlatform} from '../fakes';
-import {fillField, pressDialogButton} from '../support/interactions';
+import {
+  fillField,
+  pressDialogButton,
+  waitForRoute,
+} from '../support/interactions';
 import {getCurrentRoute, renderApp, renderScreen} from '../support/renderApp';
-import {waitForRoute} from './waitForRoute';
 
 const OTHER_BUSINESS = buildOrganization({
   id: createId(),

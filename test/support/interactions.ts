@@ -2,8 +2,11 @@ import {
   fireEvent,
   screen,
   userEvent,
+  waitFor,
   within,
 } from '@testing-library/react-native';
+
+import {getCurrentRoute} from './renderApp';
 
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', {name}));
@@ -22,4 +25,8 @@ export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-export {waitForRoute} from '../navigation/waitForRoute';
+export function waitForRoute(name: string, params?: object) {
+  return waitFor(() =>
+    expect(getCurrentRoute()).toMatchObject({name, ...(params && {params})}),
+  );
+}

@@ -1,4 +1,4 @@
-import {useCallback, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
@@ -14,6 +14,7 @@ import {CodeStep} from './CodeStep';
 import {EmailStep} from './EmailStep';
 import {SignInHero} from './SignInHero';
 import {StepHeading} from './StepHeading';
+import {useSignInStep} from './useSignInStep';
 
 /** Keeps the error and the button under the focused field above the keyboard. */
 const KEYBOARD_CLEARANCE = 140;
@@ -25,17 +26,10 @@ export function SignInScreen({
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   const {language, serverUrl} = usePreferences();
-  const [email, setEmail] = useState('');
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const {email, isCodeSent, showEmailStep, showCodeStep} = useSignInStep();
   const [isLanguageVisible, setIsLanguageVisible] = useState(false);
-  const showEmailStep = useCallback(() => setIsCodeSent(false), []);
   const openServerAddress = (): void => navigation.navigate('ServerAddress');
   const hasServer = serverUrl !== '';
-
-  function showCodeStep(recipient: string): void {
-    setEmail(recipient);
-    setIsCodeSent(true);
-  }
 
   return (
     <View style={styles.screen}>

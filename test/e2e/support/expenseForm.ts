@@ -1,6 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 
-import type {Member} from './accounts';
+import {type Account} from './accounts';
 import {attachPhotos} from './device';
 
 interface ExpenseInput {
@@ -29,6 +29,6 @@ export function getSubmitButton(page: Page) {
   return page.getByRole('button', {name: /^Submit( ₹.*)?$/});
 }
 
-export async function listItems(member: Member, path: string) {
+export async function listItems(member: Account, path: string) {
   return (await member.api.get(path)).data.items;
 }

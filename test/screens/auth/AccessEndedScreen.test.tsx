@@ -7,9 +7,8 @@ import {
   buildEmployeeMembership,
   buildOrganization,
 } from '../../factories';
-import {waitForRoute} from '../../navigation/waitForRoute';
 import {expectAccessibleControls, renderApp} from '../../support';
-import {pressButton} from '../../support/interactions';
+import {pressButton, waitForRoute} from '../../support/interactions';
 
 function renderInactive(fields: Partial<MembershipResponse> = {}) {
   const membership = buildEmployeeMembership({active: false, ...fields});

@@ -7,9 +7,8 @@ import {
   buildOrganization,
 } from '../../factories';
 import {TIMEOUT, type FakeApi} from '../../fakes';
-import {waitForRoute} from '../../navigation/waitForRoute';
 import {expectAccessibleControls, renderApp, renderScreen} from '../../support';
-import {fillField, pressButton} from '../../support/interactions';
+import {fillField, pressButton, waitForRoute} from '../../support/interactions';
 
 function renderWithoutBusiness() {
   return renderApp({account: buildAccount({memberships: []})});

@@ -8,9 +8,13 @@ import {
   NETWORK_ERROR,
   TIMEOUT,
 } from '../../fakes';
-import {waitForRoute} from '../../navigation/waitForRoute';
 import {expectAccessibleControls, renderApp} from '../../support';
-import {chooseOption, fillField, pressButton} from '../../support/interactions';
+import {
+  chooseOption,
+  fillField,
+  pressButton,
+  waitForRoute,
+} from '../../support/interactions';
 
 const CODE_LABEL = '6-digit code';
 
@@ -238,5 +242,37 @@ describe('the server address', () => {
     expect(api.getRequests('POST /auth/request')).toMatchObject([
       {origin: platform.appInfo.defaultServerUrl},
     ]);
+  });
+});
+
+describe('after a restart', () => {
+  afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+
+  test('the code that was sent before it signs in', async () => {
+    const {api, restartApp} = await renderCodeStep();
+    await restartApp();
+
+    await fillField(CODE_LABEL, '123456');
+
+    await waitForRoute('Home');
+    expect(api.getRequests('POST /auth/request')).toHaveLength(1);
+  });
+
+  test('an expired code is not asked for', async () => {
+    const {restartApp} = await renderCodeStep();
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 11 * 60 * 1000);
+
+    await restartApp();
+
+    expect(screen.getByRole('button', {name: 'Send code'})).toBeOnTheScreen();
+  });
+
+  test('no address remains from a completed sign-in', async () => {
+    const {platform} = await renderCodeStep();
+
+    await fillField(CODE_LABEL, '123456');
+    await waitForRoute('Home');
+
+    expect(platform.keyValueStorage.items.has('pendingSignIn')).toBe(false);
   });
 });

@@ -9,7 +9,6 @@ import {
   buildOrganization,
 } from '../../factories';
 import {createErrorReply, NETWORK_ERROR} from '../../fakes';
-import {waitForRoute} from '../../navigation/waitForRoute';
 import {
   expectAccessibleControls,
   navigateTo,
@@ -20,6 +19,7 @@ import {
   fillField,
   pressButton,
   pressDialogButton,
+  waitForRoute,
 } from '../../support/interactions';
 import {addExpense, renderHome} from '../employee/support';
 

@@ -8,7 +8,6 @@ import {
   buildSite,
 } from '../../factories';
 import {NETWORK_ERROR} from '../../fakes';
-import {waitForRoute} from '../../navigation/waitForRoute';
 import {
   expectAccessibleControls,
   goBack,
@@ -20,6 +19,7 @@ import {
   fillField,
   pressButton,
   pressDialogButton,
+  waitForRoute,
 } from '../../support/interactions';
 
 function renderSettings(options?: RenderOptions) {

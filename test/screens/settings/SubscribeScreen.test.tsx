@@ -3,9 +3,12 @@ import {Linking} from 'react-native';
 
 import {buildOrganization, ORGANIZATION_ID} from '../../factories';
 import {createErrorReply, createFakePlatform, TIMEOUT} from '../../fakes';
-import {waitForRoute} from '../../navigation/waitForRoute';
 import {expectAccessibleControls, renderApp, renderScreen} from '../../support';
-import {chooseOption, pressButton} from '../../support/interactions';
+import {
+  chooseOption,
+  pressButton,
+  waitForRoute,
+} from '../../support/interactions';
 
 const VERIFY_ROUTE = 'POST /subscriptions/verify';
 
