@@ -16,7 +16,7 @@ import {EmployeeHomeScreen} from '../screens/employee/EmployeeHomeScreen';
 import {ReportsScreen} from '../screens/reports/ReportsScreen';
 import {ReviewQueueScreen} from '../screens/review/ReviewQueueScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
-import {useTheme} from '../theme';
+import {COUNT_FONT_FAMILY, useTheme} from '../theme';
 import {formatBadgeCount} from '../utils';
 import {TabScreenHeader} from './headers';
 import type {ScreenProps, TabParamList} from './types';
@@ -51,11 +51,13 @@ function useTabOptions(): (
     tabBarLabelStyle: {
       ...typography.variants.caption,
       fontFamily: typography.fonts.Medium,
+      // A label as narrow as its text clips a Devanagari sign that overhangs.
+      alignSelf: 'stretch',
     },
     tabBarBadgeStyle: {
       end: -8,
       color: colors.onPrimary,
-      fontFamily: typography.fonts.SemiBold,
+      fontFamily: COUNT_FONT_FAMILY,
       fontSize: typography.variants.badge.fontSize,
     },
     tabBarStyle: {height: TAB_BAR_HEIGHT + bottom},

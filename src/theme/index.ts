@@ -8,5 +8,9 @@ export {
 export {CATEGORIES, CATEGORY_STYLES} from './categories';
 export {TONE_COLORS, type ColorName, type Tone} from './colors';
 export {radius, sizes, spacing} from './dimensions';
-export type {FontWeight, TextVariant} from './typography';
+export {
+  COUNT_FONT_FAMILY,
+  type FontWeight,
+  type TextVariant,
+} from './typography';
 export {useNavigationTheme} from './useNavigationTheme';

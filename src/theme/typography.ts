@@ -26,6 +26,9 @@ const TYPEFACES: Record<Language, {name: string; lineHeightRatio: number}> = {
   hi: {name: 'NotoSansDevanagari', lineHeightRatio: 1.55},
 };
 
+/** For a count in a circle, in any language: the Devanagari font's digits sit above the centre. */
+export const COUNT_FONT_FAMILY = `${TYPEFACES.en.name}-SemiBold`;
+
 export interface FontStyle {
   fontFamily: string;
   fontSize: number;

@@ -3,7 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {makeStyles, radius, sizes, spacing, useTheme} from '../../theme';
+import {
+  COUNT_FONT_FAMILY,
+  makeStyles,
+  radius,
+  sizes,
+  spacing,
+  useTheme,
+} from '../../theme';
 import {formatBadgeCount} from '../../utils';
 import {Icon} from '../basics/Icon';
 import {Text} from '../basics/Text';
@@ -39,7 +46,11 @@ function NotificationBell({
       <Icon name="bell-outline" />
       {hasUnread && (
         <View style={styles.count}>
-          <Text variant="badge" color="onPrimary" allowFontScaling={false}>
+          <Text
+            variant="badge"
+            color="onPrimary"
+            allowFontScaling={false}
+            style={styles.countText}>
             {formatBadgeCount(unreadCount)}
           </Text>
         </View>
@@ -119,6 +130,7 @@ const useStyles = makeStyles(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  countText: {fontFamily: COUNT_FONT_FAMILY},
   count: {
     position: 'absolute',
     top: 6,
