@@ -25,6 +25,7 @@ import {DuplicateNotices} from './DuplicateNotices';
 import {PendingActions} from './PendingActions';
 import {ReopenAction} from './ReopenAction';
 import {useExpenseReview} from './useExpenseReview';
+import {usePreloadExpense} from './usePreloadExpense';
 import {getNextExpenseId, useReviewQueue} from './useReviewQueue';
 
 interface ReviewContentProps {
@@ -107,6 +108,8 @@ export function ExpenseReviewScreen({
   const {expenses, pendingCount} = useReviewQueue();
   const position = expenses.findIndex(({id}) => id === expenseId) + 1;
   const label = t('decision.position', {position, total: pendingCount});
+  const nextExpenseId = getNextExpenseId(expenses, expenseId);
+  usePreloadExpense(query.data && nextExpenseId);
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -122,7 +125,7 @@ export function ExpenseReviewScreen({
       key={expenseId}
       query={query}
       fetched={query.data}
-      nextExpenseId={getNextExpenseId(expenses, expenseId)}
+      nextExpenseId={nextExpenseId}
     />
   );
 }

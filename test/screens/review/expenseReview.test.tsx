@@ -1,4 +1,9 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import {
   buildAccount,
@@ -105,6 +110,21 @@ describe('approval', () => {
 
     expect(await screen.findByText('Diesel')).toBeOnTheScreen();
     expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
+  });
+
+  test('"Approve and next" waits for no request after the approval', async () => {
+    const next = buildExpenseDetail({note: 'Diesel'});
+    const {api} = await renderReview([expense, next]);
+    await waitFor(() =>
+      expect(
+        api.getRequests('GET /expenses/{id}').map(({path}) => path),
+      ).toContain(`/expenses/${next.id}`),
+    );
+    api.on('GET /expenses/{id}', createDeferredReply().reply);
+
+    await pressWhenEnabled('Approve and next');
+
+    expect(await screen.findByText('Diesel')).toBeOnTheScreen();
   });
 
   test('a response that arrives after leaving does not navigate', async () => {
