@@ -22,7 +22,7 @@ import {TextLink} from '../basics/TextLink';
 import {PhotoCounter} from './PhotoCounter';
 
 const WINDOW_HEIGHT_FRACTION = 0.32;
-const BACKDROP_BLUR_RADIUS = 24;
+const BACKDROP_BLUR_RADIUS = 4;
 
 /** The height at which the amount below the pager is visible without scrolling. */
 export function usePagerHeight(): number {
@@ -77,7 +77,7 @@ function PhotoPage({
       aria-label={t('photos.open', {position: index + 1, total: count})}
       onPress={onOpen}
       style={styles.page}>
-      {/* A blurred copy fills the card, since cropping the photo could hide the bill's total. */}
+      {/* The photo's edge colour fills the card, since cropping it could hide the bill's total. */}
       <Image
         aria-hidden
         source={{uri}}
@@ -156,7 +156,12 @@ const useStyles = makeStyles(({colors}) => ({
     backgroundColor: colors.neutralTint,
   },
   page: {overflow: 'hidden', backgroundColor: colors.photoBackground},
-  backdrop: {...StyleSheet.absoluteFill, opacity: 0.8},
+  // Magnifies a patch at the photo's left edge, which is usually the surface under the bill.
+  backdrop: {
+    ...StyleSheet.absoluteFill,
+    transformOrigin: '3% 50%',
+    transform: [{scale: 32}],
+  },
   placeholder: {
     alignItems: 'center',
     justifyContent: 'center',
