@@ -49,7 +49,12 @@ scene(
       items: [
         {...body.items[0], has_joined: false, open_cash_request: null},
         {...body.items[1], active: false},
-        buildMember({active: false, is_erased: true, balance: '90.00'}),
+        buildMember({
+          name: 'Former employee',
+          active: false,
+          is_erased: true,
+          balance: '90.00',
+        }),
       ],
     }));
     await openApp(business.admin);
