@@ -105,7 +105,7 @@ test('the open list gains an alert while notifications are denied', async ({
 }) => {
   const page = await openApp(admin, {deniedPermissions: ['notifications']});
   await page.getByRole('button', {name: 'Notifications'}).click();
-  await expect(page.getByText('Phone notifications are off')).toBeVisible();
+  await expect(page.getByText('Phone alerts are off')).toBeVisible();
 
   await submitExpense(employee, [await createBill()]);
 

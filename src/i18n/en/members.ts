@@ -20,7 +20,7 @@ export const members = {
     noMatchMessage: 'Check the spelling, or type less of the name.',
     expiredMessage: 'You can still see and export everything.',
     closingTitle: 'This business is being closed',
-    closingMessage: 'You can see and export records, but not change them.',
+    closingMessage: 'You can only see and export its records.',
     closingDetails: 'Details',
   },
   status: {

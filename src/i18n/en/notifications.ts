@@ -4,9 +4,9 @@ export const notifications = {
   unread: 'Unread',
   emptyTitle: 'No notifications yet',
   emptyMessage: {
-    admin: 'You are told here when your team spends or runs low on cash.',
-    employee: 'You are told here when you get cash or an expense is reviewed.',
+    admin: 'New expenses and low-cash alerts from your team appear here.',
+    employee: 'Cash given to you and reviews of your expenses appear here.',
   },
   emptyAction: 'Go to Home',
-  denied: 'Phone notifications are off',
+  denied: 'Phone alerts are off',
 };

@@ -2,8 +2,8 @@ import type {members as english} from '../en/members';
 
 export const members: typeof english = {
   home: {
-    totalCashOut: 'टीम के पास कुल कैश',
-    withStaff: 'स्टाफ़ के पास',
+    totalCashOut: 'कुल बचा कैश',
+    withStaff: 'टीम के पास',
     owedToStaff: 'आपको देना है',
     toReview: 'जाँच बाकी',
     trial: 'ट्रायल',
