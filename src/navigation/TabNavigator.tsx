@@ -56,6 +56,8 @@ function useTabOptions(): (
     },
     tabBarBadgeStyle: {
       end: -8,
+      // The badge is at most as wide as the icon, where the default padding truncates "99+".
+      paddingHorizontal: 2,
       color: colors.onPrimary,
       fontFamily: COUNT_FONT_FAMILY,
       fontSize: typography.variants.badge.fontSize,
