@@ -4,6 +4,7 @@ import asyncio
 import datetime as dt
 import logging
 import secrets
+from concurrent.futures import ThreadPoolExecutor
 from typing import cast
 
 from pwdlib import PasswordHash
@@ -35,6 +36,8 @@ DAY = dt.timedelta(days=1)
 
 # OWASP's minimum parameters: about 20 ms and 19 MiB per hash, against 170 ms and 64 MiB by default.
 hasher = PasswordHash([Argon2Hasher(time_cost=2, memory_cost=19456, parallelism=1)])
+# The allocator keeps a hash's 19 MiB for each thread that has computed one.
+HASH_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="hash")
 
 
 async def send_code(runtime: Runtime, email: str, language: Language, client_ip: str) -> None:
@@ -44,7 +47,7 @@ async def send_code(runtime: Runtime, email: str, language: Language, client_ip:
     )
     await _insert_within_limits(runtime, record)
     code = f"{secrets.randbelow(1_000_000):06d}"
-    code_hash = await asyncio.to_thread(hasher.hash, code)
+    code_hash = await asyncio.get_running_loop().run_in_executor(HASH_EXECUTOR, hasher.hash, code)
     await _deliver_code(runtime, record, code)
     # A code is valid only once it is sent, so an undelivered one offers no attempts.
     is_new_code = col(SignInCode.id) == record.id
@@ -63,7 +66,9 @@ async def send_code(runtime: Runtime, email: str, language: Language, client_ip:
 async def consume_code(runtime: Runtime, email: str, code: str) -> Language:
     """Checks `code` and uses it up. Returns the language in which it was requested."""
     record = await _count_attempt(runtime, email)
-    is_correct = await asyncio.to_thread(hasher.verify, code, cast(str, record.code_hash))
+    is_correct = await asyncio.get_running_loop().run_in_executor(
+        HASH_EXECUTOR, hasher.verify, code, cast(str, record.code_hash)
+    )
     if not is_correct:
         raise InvalidCodeError
     async with open_owner_session(runtime.database) as session:
