@@ -2,16 +2,21 @@ import type {MemberResponse} from '../../api';
 import {i18n} from '../../i18n';
 import {
   formatDate,
-  formatMemberName,
   formatMoney,
   getCalendarDate,
   joinDetails,
 } from '../../utils';
 
+/** Unlike `formatMemberName`, this tells an erased admin from an erased employee. */
 export function getMemberName({name, role, is_erased}: MemberResponse): string {
-  return is_erased && role === 'admin'
-    ? i18n.t('members:status.formerAdmin')
-    : formatMemberName(name);
+  if (!is_erased) {
+    return name;
+  }
+  return i18n.t(
+    role === 'admin'
+      ? 'members:status.formerAdmin'
+      : 'members:status.formerEmployee',
+  );
 }
 
 /** The line under an employee's name in the list. */
