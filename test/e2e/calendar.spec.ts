@@ -63,6 +63,18 @@ test.describe('a day with records of two employees', () => {
     ]);
   });
 
+  test("scrolls a short screen to the selected day's records", async ({
+    employee,
+    openApp,
+  }) => {
+    const page = await openApp(employee);
+    await page.setViewportSize({width: 320, height: 568});
+
+    await openPastDay(page);
+
+    await expect(getVisibleRows(page).first()).toBeInViewport({ratio: 0.5});
+  });
+
   test('shows an employee only their own totals and records', async ({
     employee,
     openApp,

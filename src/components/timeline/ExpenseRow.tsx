@@ -82,13 +82,15 @@ export const ExpenseRow = memo(function ExpenseRowContent({
   const categoryName = t(`category.${category}`);
   const rejectReason =
     status === 'rejected' && translateRejectReason(expense.reject_reason ?? '');
+  // A third detail would wrap the subtitle.
+  const siteName = !(showMemberName && note) && expense.site_name;
 
   const rowProps: ListRowProps = {
     testID: 'expense-row',
     title: note || categoryName,
     subtitle: joinDetails(
       showMemberName && formatMemberName(expense.member_name),
-      rejectReason || joinDetails(!!note && categoryName, expense.site_name),
+      rejectReason || joinDetails(!!note && categoryName, siteName),
     ),
     leading: <CategoryIcon category={category} />,
     trailing: (

@@ -21,7 +21,7 @@ export const expense = {
     noBalance: 'You have no cash left',
     view: 'View',
     emptyTitle: 'No expenses yet',
-    emptyMessage: 'When you spend, add it here with a photo of the bill.',
+    emptyMessage: 'Add each expense with a photo of its bill.',
   },
   form: {
     titles: {
