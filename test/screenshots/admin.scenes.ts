@@ -132,7 +132,7 @@ const DETAIL_STATES = {
     is_low_balance: true,
   },
   deletion: {active: false, deletion_due_at: '2030-02-10T06:30:00Z'},
-  erased: {active: false, is_erased: true},
+  erased: {name: 'Former employee', active: false, is_erased: true},
 };
 
 for (const [name, fields] of Object.entries(DETAIL_STATES)) {

@@ -31,8 +31,15 @@ export function StatRow({
   const minWidth = `${100 / (columnCount ?? defaultColumnCount) - 1}%` as const;
   return (
     <View style={styles.row}>
-      {stats.map(({label, value, color}) => (
-        <View accessible key={label} style={[styles.stat, {minWidth}]}>
+      {stats.map(({label, value, color}, index) => (
+        <View
+          accessible
+          key={label}
+          style={[
+            styles.stat,
+            {minWidth},
+            index === stats.length - 1 && styles.lastStat,
+          ]}>
           <Text
             variant={isOnPrimary ? 'small' : 'caption'}
             color={isOnPrimary ? 'onPrimary' : 'textSecondary'}>
@@ -52,4 +59,5 @@ export function StatRow({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm},
   stat: {maxWidth: '100%', paddingRight: spacing.md},
+  lastStat: {paddingRight: 0},
 });

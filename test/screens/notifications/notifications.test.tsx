@@ -96,7 +96,7 @@ test('an empty list says what will appear', async () => {
     routes: {'GET /notifications': buildPage()},
   });
 
-  expect(await screen.findByText(/when you get cash/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Cash given to you/)).toBeOnTheScreen();
 });
 
 test('a failed load offers Retry', async () => {
