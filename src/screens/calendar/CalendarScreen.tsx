@@ -29,7 +29,7 @@ export function CalendarScreen(): ReactElement {
   const records = useDayRecords(date);
   const {listRef, onGridLayout, scrollToRecords} = useRecordsScroll<
     TimelineEntry | Draft
-  >();
+  >(records.data === undefined);
   const isLoaded = records.isLoaded && totals.data !== undefined;
 
   const addAction = {
