@@ -21,7 +21,7 @@ import {TextLink} from '../basics/TextLink';
 
 import {PhotoCounter} from './PhotoCounter';
 
-const WINDOW_HEIGHT_FRACTION = 0.32;
+const WINDOW_HEIGHT_FRACTION = 0.3;
 const BACKDROP_BLUR_RADIUS = 4;
 
 /** The height at which the amount below the pager is visible without scrolling. */
