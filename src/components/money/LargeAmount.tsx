@@ -29,6 +29,8 @@ export function LargeAmount({value, color}: LargeAmountProps): ReactElement {
       variant="balance"
       color={color}
       allowFontScaling={false}
+      // Amount derives its minimum height from this limit.
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={{fontSize, lineHeight: balance.lineHeight * scale}}
     />
   );
