@@ -58,6 +58,6 @@ export function StatRow({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm},
-  stat: {maxWidth: '100%', paddingRight: spacing.md},
+  stat: {maxWidth: '100%', paddingRight: spacing.sm},
   lastStat: {paddingRight: 0},
 });
