@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 
 import {
   radius,
@@ -15,6 +15,7 @@ import {Icon, type IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
 import {TextLink} from '../basics/TextLink';
 import {useIsLargeText} from '../basics/useIsLargeText';
+import {useAnnouncement} from './useAnnouncement';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   primary: 'information-outline',
@@ -42,6 +43,8 @@ export function Banner({
   const {colors} = useTheme().theme;
   const {foreground, background} = TONE_COLORS[tone];
   const isStacked = useIsLargeText();
+  // Android reads the live region below; iOS has no live regions.
+  useAnnouncement(Platform.OS === 'ios' ? message : undefined);
   return (
     <View
       style={[

@@ -1,15 +1,10 @@
-import {useEffect, type ReactElement} from 'react';
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 
 import {spacing} from '../../theme';
 import {Icon} from '../basics/Icon';
 import {Text} from '../basics/Text';
+import {useAnnouncement} from '../feedback/useAnnouncement';
 
 interface FieldErrorProps {
   message: string | undefined;
@@ -20,11 +15,7 @@ export function FieldError({
   message,
   style,
 }: FieldErrorProps): ReactElement | null {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) {
     return null;
