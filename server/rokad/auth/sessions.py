@@ -2,6 +2,7 @@
 
 import datetime as dt
 from collections.abc import Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -95,7 +96,12 @@ async def revoke_session(runtime: Runtime, session_id: UUID) -> None:
 
 
 def load_token_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return _load_key(settings.secret_key.get_secret_value())
+
+
+@cache
+def _load_key(secret: str) -> jwt.Key:
+    return jwt.Key.load(secret, TOKEN_ALGORITHM)
 
 
 def _decode_session_id(settings: Settings, token: str) -> UUID:

@@ -55,6 +55,8 @@ def _create_engine(settings: DatabaseSettings, isolation_level: str) -> AsyncEng
         isolation_level=isolation_level,
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        # The most recently used connection has the statements prepared and their plans cached.
+        pool_use_lifo=True,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         # Parameters hold users' notes and addresses, which must stay out of logged errors.

@@ -2,10 +2,11 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
-from functools import lru_cache
+from functools import cache, lru_cache
+from types import GenericAlias
 from typing import Any, TypeVar
 
-from pydantic import BaseModel
+from pydantic import BaseModel, TypeAdapter
 from sqlalchemy import ColumnElement
 
 from rokad.core.context import TenantContext
@@ -39,8 +40,14 @@ class ListQuery:
         rows, next_cursor = self.keyset.split_page(candidates, page)
         # Row._asdict looks the names up for each row, which takes longer than the validation.
         names = rows[0]._fields if rows else ()
-        items = [item_class.model_validate(dict(zip(names, row, strict=True))) for row in rows]
-        return Page(items=items, next_cursor=next_cursor)
+        items = [dict(zip(names, row, strict=True)) for row in rows]
+        return Page(items=_get_adapter(item_class).validate_python(items), next_cursor=next_cursor)
+
+
+@cache
+def _get_adapter(item_class: type[BaseModel]) -> TypeAdapter[list[Any]]:
+    list_type: Any = GenericAlias(list, item_class)
+    return TypeAdapter(list_type)
 
 
 @lru_cache(maxsize=256)

@@ -42,8 +42,6 @@ EDIT_COUNT = (
 
 SELECT_ITEMS = select(
     *RECORD_COLUMNS,
-    col(Expense.created_at),
-    col(Expense.submitted_at),
     MEMBER_NAME,
     SITE_NAME,
     COVER_PHOTO_ID,
@@ -70,13 +68,13 @@ FILTERS = {
     "to_date": col(Expense.date) <= bindparam("to_date"),
 }
 EXPENSE_LIST = ListQuery(
-    SELECT_ITEMS,
+    SELECT_ITEMS.add_columns(col(Expense.created_at)),
     Keyset(col(Expense.date), col(Expense.created_at), col(Expense.id), descending=True),
     FILTERS,
 )
 # An erased member's expenses are read-only, so they would never leave the queue.
 REVIEW_QUEUE = ListQuery(
-    SELECT_ITEMS.where(~IS_MEMBER_ERASED),
+    SELECT_ITEMS.add_columns(col(Expense.submitted_at)).where(~IS_MEMBER_ERASED),
     Keyset(col(Expense.submitted_at), col(Expense.id)),
     FILTERS,
 )
@@ -109,8 +107,9 @@ async def get_expense_detail(context: TenantContext, expense_id: UUID) -> Expens
     expense = await fetch_row(context, SELECT_DETAIL, expense_id=expense_id)
     if expense is None:
         raise ExpenseNotFoundError
+    is_pending = expense.status is ExpenseStatus.PENDING
     return ExpenseDetailResponse(
         **expense._asdict(),
         photos=await list_attached_photos(context, expense_id),
-        duplicates=await list_duplicates(context, expense_id),
+        duplicates=await list_duplicates(context, expense_id) if is_pending else [],
     )

@@ -16,7 +16,7 @@ from rokad.members.models import Member
 from rokad.photos.models import ReceiptPhoto
 from rokad.reports.bill_names import build_bill_name
 from rokad.reports.errors import MAX_BILL_COUNT, BillsTooLargeError
-from rokad.reports.filters import ReportFilter
+from rokad.reports.filters import MATCHES_EXPENSE, ReportFilter
 
 MISSING_BILLS_FILE_NAME = "Missing bills.txt"
 
@@ -61,9 +61,10 @@ async def fetch_bills(connection: AsyncConnection, report_filter: ReportFilter) 
         )
         .join(Member, belongs_to_member(Expense))
         .join(ReceiptPhoto, col(ReceiptPhoto.expense_id) == Expense.id)
-        .where(report_filter.match_expenses(), col(ReceiptPhoto.position).is_not(None))
+        .where(MATCHES_EXPENSE, col(ReceiptPhoto.position).is_not(None))
         .order_by(col(Expense.date), col(Expense.created_at), col(Expense.id))
-        .limit(MAX_BILL_COUNT + 1)
+        .limit(MAX_BILL_COUNT + 1),
+        report_filter.get_params(),
     )
     rows = result.all()
     if len(rows) > MAX_BILL_COUNT:

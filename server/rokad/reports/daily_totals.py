@@ -6,7 +6,13 @@ from sqlmodel import col
 
 from rokad.cash.models import CashAssignment
 from rokad.expenses.models import Expense
-from rokad.reports.filters import IS_ASSIGNMENT, IS_SPENT, ReportFilter
+from rokad.reports.filters import (
+    IS_ASSIGNMENT,
+    IS_SPENT,
+    MATCHES_CASH,
+    MATCHES_EXPENSE,
+    ReportFilter,
+)
 from rokad.reports.schemas import DailyTotal
 
 
@@ -19,13 +25,13 @@ async def fetch_daily_totals(
             func.sum(CashAssignment.amount).filter(IS_ASSIGNMENT).label("assigned"),
             func.sum(CashAssignment.amount).filter(~IS_ASSIGNMENT).label("returned"),
         )
-        .where(report_filter.match_cash())
+        .where(MATCHES_CASH)
         .group_by(col(CashAssignment.date))
         .subquery()
     )
     expenses = (
         select(col(Expense.date), func.sum(Expense.amount).filter(IS_SPENT).label("spent"))
-        .where(report_filter.match_expenses())
+        .where(MATCHES_EXPENSE)
         .group_by(col(Expense.date))
         .subquery()
     )
@@ -38,6 +44,7 @@ async def fetch_daily_totals(
             func.coalesce(expenses.c.spent, 0).label("expense_total"),
         )
         .join_from(cash, expenses, cash.c.date == expenses.c.date, full=True)
-        .order_by(date)
+        .order_by(date),
+        report_filter.get_params(),
     )
     return [DailyTotal(**row) for row in result.mappings()]

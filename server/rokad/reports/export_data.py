@@ -17,7 +17,7 @@ from rokad.members.models import Member
 from rokad.organizations.models import Organization
 from rokad.photos.models import ReceiptPhoto
 from rokad.reports.errors import MAX_EXPORT_ROW_COUNT, ExportTooLargeError
-from rokad.reports.filters import ReportFilter
+from rokad.reports.filters import MATCHES_CASH, MATCHES_EXPENSE, ReportFilter
 from rokad.reports.schemas import ReportResponse, StatementLine
 from rokad.reports.statement import fetch_statement
 from rokad.reports.totals import fetch_totals
@@ -46,10 +46,11 @@ class ExportData:
 async def reject_oversized_export(connection: AsyncConnection, report_filter: ReportFilter) -> None:
     """Stops counting at the limit, so that the refusal is quick for any range."""
     for records in (
-        select(col(Expense.date)).where(report_filter.match_expenses()),
-        select(col(CashAssignment.date)).where(report_filter.match_cash()),
+        select(col(Expense.date)).where(MATCHES_EXPENSE),
+        select(col(CashAssignment.date)).where(MATCHES_CASH),
     ):
-        if await connection.scalar(records.offset(MAX_EXPORT_ROW_COUNT).limit(1)):
+        first_excess_record = records.offset(MAX_EXPORT_ROW_COUNT).limit(1)
+        if await connection.scalar(first_excess_record, report_filter.get_params()):
             raise ExportTooLargeError
 
 
@@ -101,8 +102,9 @@ async def _fetch_expenses(
         .join(Member, belongs_to_member(Expense))
         .outerjoin(reviewer, col(reviewer.id) == Expense.reviewed_by)
         .outerjoin(Site, col(Site.id) == Expense.site_id)
-        .where(report_filter.match_expenses())
-        .order_by(col(Expense.date), col(Expense.created_at), col(Expense.id))
+        .where(MATCHES_EXPENSE)
+        .order_by(col(Expense.date), col(Expense.created_at), col(Expense.id)),
+        report_filter.get_params(),
     )
     return [row async for batch in result.partitions(BATCH_SIZE) for row in batch]
 
@@ -125,9 +127,10 @@ async def _fetch_cash_rows(
             CONFIRMED_AT.label("confirmed_at"),
         )
         .join_from(CashAssignment, Member, belongs_to_member(CashAssignment))
-        .where(report_filter.match_cash())
+        .where(MATCHES_CASH)
         .order_by(
             col(CashAssignment.date), col(CashAssignment.revision), col(CashAssignment.created_at)
-        )
+        ),
+        report_filter.get_params(),
     )
     return result.all()

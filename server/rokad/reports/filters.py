@@ -5,8 +5,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, literal_column
-from sqlmodel import and_, col
+from sqlalchemy import ARRAY, ColumnElement, Text, Uuid, any_, bindparam, literal_column
+from sqlmodel import and_, col, or_
 
 from rokad.cash.models import CashAssignment
 from rokad.core.enums import SPENT_STATUSES, CashKind, ExpenseStatus
@@ -15,6 +15,30 @@ from rokad.expenses.models import Expense
 # Literals, because PostgreSQL matches a GROUP BY expression only if it has no parameters.
 IS_SPENT = col(Expense.status).in_([literal_column(f"'{status}'") for status in SPENT_STATUSES])
 IS_ASSIGNMENT = col(CashAssignment.kind) == CashKind.ASSIGNMENT
+
+MEMBER_ID = bindparam("member_id", type_=Uuid)
+SITE_ID = bindparam("site_id", type_=Uuid)
+STATUSES = bindparam("statuses", type_=ARRAY(Text))
+
+
+def _match_records(model: type[Expense | CashAssignment]) -> ColumnElement[bool]:
+    return and_(
+        model.org_id == bindparam("org_id"),
+        col(model.date).between(bindparam("from_date"), bindparam("to_date")),
+        or_(MEMBER_ID.is_(None), model.member_id == MEMBER_ID),
+    )
+
+
+# A null parameter turns its condition off. Only a custom plan drops that condition and picks the
+# matching index, so call `force_custom_plans` first on a connection that is reused.
+MATCHES_EXPENSE = and_(
+    _match_records(Expense),
+    Expense.status != ExpenseStatus.DRAFT_LOCAL,
+    or_(SITE_ID.is_(None), Expense.site_id == SITE_ID),
+    or_(STATUSES.is_(None), Expense.status == any_(STATUSES)),
+)
+# Cash has neither a site nor a status, so those filters do not apply.
+MATCHES_CASH = _match_records(CashAssignment)
 
 
 @dataclass(frozen=True)
@@ -28,22 +52,6 @@ class ReportFilter:
     site_id: UUID | None = None
     statuses: Sequence[ExpenseStatus] = ()
 
-    def match_expenses(self) -> ColumnElement[bool]:
-        condition = and_(self._match_records(Expense), Expense.status != ExpenseStatus.DRAFT_LOCAL)
-        if self.site_id:
-            condition &= col(Expense.site_id) == self.site_id
-        if self.statuses:
-            condition &= col(Expense.status).in_(self.statuses)
-        return condition
-
-    def match_cash(self) -> ColumnElement[bool]:
-        """Cash has neither a site nor a status, so those filters do not apply."""
-        return self._match_records(CashAssignment)
-
-    def _match_records(self, model: type[Expense | CashAssignment]) -> ColumnElement[bool]:
-        condition = and_(
-            model.org_id == self.org_id, col(model.date).between(self.from_date, self.to_date)
-        )
-        if self.member_id:
-            condition &= col(model.member_id) == self.member_id
-        return condition
+    def get_params(self) -> dict[str, object]:
+        """Returns the parameters of `MATCHES_EXPENSE` and `MATCHES_CASH`."""
+        return {**vars(self), "statuses": list(self.statuses) or None}

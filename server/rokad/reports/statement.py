@@ -12,7 +12,13 @@ from rokad.cash.models import CashAssignment
 from rokad.core.enums import Role
 from rokad.expenses.models import Expense
 from rokad.members.models import Member
-from rokad.reports.filters import IS_ASSIGNMENT, IS_SPENT, ReportFilter
+from rokad.reports.filters import (
+    IS_ASSIGNMENT,
+    IS_SPENT,
+    MATCHES_CASH,
+    MATCHES_EXPENSE,
+    ReportFilter,
+)
 from rokad.reports.schemas import StatementLine
 
 
@@ -37,7 +43,7 @@ async def fetch_statement(
             cash_sum.filter(is_cash_in_range, ~IS_ASSIGNMENT).label("returned"),
             cash_sum.filter(~is_cash_in_range).label("later"),
         )
-        .where(since_start.match_cash())
+        .where(MATCHES_CASH)
         .group_by(col(CashAssignment.member_id))
         .cte()
         .prefix_with("MATERIALIZED")
@@ -48,7 +54,7 @@ async def fetch_statement(
             expense_sum.filter(is_expense_in_range).label("spent"),
             expense_sum.filter(~is_expense_in_range).label("later"),
         )
-        .where(since_start.match_expenses(), IS_SPENT)
+        .where(MATCHES_EXPENSE, IS_SPENT)
         .group_by(col(Expense.member_id))
         .cte()
         .prefix_with("MATERIALIZED")
@@ -79,5 +85,5 @@ async def fetch_statement(
     else:
         figures = (assigned, returned, spent, closing)
         statement = statement.where(or_(col(Member.active), *(figure != 0 for figure in figures)))
-    result = await connection.execute(statement)
+    result = await connection.execute(statement, since_start.get_params())
     return [StatementLine(**row) for row in result.mappings()]

@@ -1,15 +1,17 @@
 """Expense totals by category, member, site and status."""
 
 from decimal import Decimal
+from functools import cache
 
 from sqlalchemy import Subquery, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import col
 
 from rokad.core.enums import SPENT_STATUSES, ExpenseStatus
+from rokad.core.queries import AnySelect
 from rokad.expenses.models import Expense
 from rokad.members.models import Member
-from rokad.reports.filters import IS_SPENT, ReportFilter
+from rokad.reports.filters import IS_SPENT, MATCHES_EXPENSE, ReportFilter
 from rokad.reports.schemas import (
     CategoryTotal,
     MemberTotal,
@@ -21,19 +23,7 @@ from rokad.sites.models import Site
 
 
 async def fetch_totals(connection: AsyncConnection, report_filter: ReportFilter) -> ReportResponse:
-    groups = _build_groups(report_filter)
-    result = await connection.execute(
-        select(groups, col(Member.name).label("member_name"), col(Site.name).label("site_name"))
-        .outerjoin(Member, col(Member.id) == groups.c.member_id)
-        .outerjoin(Site, col(Site.id) == groups.c.site_id)
-        .order_by(
-            groups.c.total.desc(),
-            groups.c.excluded_total.desc(),
-            col(Member.name),
-            col(Site.name),
-            groups.c.category,
-        )
-    )
+    result = await connection.execute(_build_statement(), report_filter.get_params())
     keys = list(result.keys())
     rows = [dict(zip(keys, row, strict=True)) for row in result]
     by_status = [
@@ -54,7 +44,24 @@ async def fetch_totals(connection: AsyncConnection, report_filter: ReportFilter)
     )
 
 
-def _build_groups(report_filter: ReportFilter) -> Subquery:
+@cache
+def _build_statement() -> AnySelect:
+    groups = _build_groups()
+    return (
+        select(groups, col(Member.name).label("member_name"), col(Site.name).label("site_name"))
+        .outerjoin(Member, col(Member.id) == groups.c.member_id)
+        .outerjoin(Site, col(Site.id) == groups.c.site_id)
+        .order_by(
+            groups.c.total.desc(),
+            groups.c.excluded_total.desc(),
+            col(Member.name),
+            col(Site.name),
+            groups.c.category,
+        )
+    )
+
+
+def _build_groups() -> Subquery:
     """Returns a row per category, member, site and status, in which only that key is not null."""
     # Each grouping set costs a hash lookup per expense. So the scan computes two sets, and the
     # four are derived from those few rows.
@@ -68,7 +75,7 @@ def _build_groups(report_filter: ReportFilter) -> Subquery:
             func.sum(Expense.amount).label("amount"),
             func.count().label("count"),
         )
-        .where(report_filter.match_expenses())
+        .where(MATCHES_EXPENSE)
         .group_by(
             func.grouping_sets(
                 tuple_(col(Expense.member_id), IS_SPENT),
