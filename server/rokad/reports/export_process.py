@@ -12,7 +12,6 @@ from rokad.core.enums import Role
 from rokad.core.settings import DatabaseSettings
 from rokad.reports.export_data import ExportData, fetch_export_data
 from rokad.reports.filters import ReportFilter
-from rokad.reports.workbook import build_workbook
 
 
 def create_workbook(
@@ -22,6 +21,9 @@ def create_workbook(
     report_filter: ReportFilter,
     exported_at: dt.datetime,
 ) -> bytes:
+    # The API process imports this module too, and has no use for openpyxl's memory.
+    from rokad.reports.workbook import build_workbook  # noqa: PLC0415
+
     data = asyncio.run(_fetch_snapshot(Database(settings), member_id, role, report_filter))
     return build_workbook(data, exported_at)
 

@@ -2,13 +2,13 @@
 
 from decimal import Decimal
 from functools import cache
+from typing import Any
 
-from sqlalchemy import Subquery, func, select, tuple_
+from sqlalchemy import Select, Subquery, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import col
 
 from rokad.core.enums import SPENT_STATUSES, ExpenseStatus
-from rokad.core.queries import AnySelect
 from rokad.expenses.models import Expense
 from rokad.members.models import Member
 from rokad.reports.filters import IS_SPENT, MATCHES_EXPENSE, ReportFilter
@@ -45,7 +45,7 @@ async def fetch_totals(connection: AsyncConnection, report_filter: ReportFilter)
 
 
 @cache
-def _build_statement() -> AnySelect:
+def _build_statement() -> Select[*tuple[Any, ...]]:
     groups = _build_groups()
     return (
         select(groups, col(Member.name).label("member_name"), col(Site.name).label("site_name"))
