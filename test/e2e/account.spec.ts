@@ -47,7 +47,6 @@ async function signOutOnDevice(page: Page) {
 
 async function submitBusinessForm(page: Page, name: string) {
   await fillField(page, 'Business name', name);
-  await fillField(page, 'Your name', 'Anil Sharma');
   await getButton(page, 'Create business').click();
 }
 

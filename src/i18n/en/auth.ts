@@ -32,7 +32,8 @@ export const auth = {
   create: {
     title: 'Set up your business',
     message: 'Free for 14 days. No card needed.',
-    firstMessage: 'Free for 14 days. Employees, see below.',
+    firstMessage: 'Free for 14 days. Here as an employee? See below.',
+    adminName: 'Your name (optional)',
     submit: 'Create business',
     created: 'Your business is ready',
   },

@@ -13,7 +13,7 @@ import {
   useToast,
 } from '../../components';
 import {useRecordId, useSession, useSwitchBusiness} from '../../hooks';
-import {createNameRule} from '../../utils';
+import {createTextRule, MAX_NAME_LENGTH} from '../../utils';
 import {AccountRows} from '../settings/AccountRows';
 import {
   BusinessNameField,
@@ -26,10 +26,12 @@ import {StepHeading} from './StepHeading';
 
 const DEFAULT_THRESHOLD = '500';
 
-const schema = businessSchema.shape({adminName: createNameRule()});
+const schema = businessSchema.shape({
+  adminName: createTextRule({max: MAX_NAME_LENGTH}),
+});
 
 export function CreateBusinessScreen(): ReactElement {
-  const {t} = useTranslation(['auth', 'settings']);
+  const {t} = useTranslation('auth');
   const {account, membership} = useSession();
   const id = useRecordId();
   const [createOrganization] = useCreateOrganizationMutation();
@@ -51,7 +53,7 @@ export function CreateBusinessScreen(): ReactElement {
         organizationCreate: {
           id,
           name,
-          admin_name: adminName,
+          admin_name: adminName || null,
           default_threshold: threshold,
         },
       }).unwrap();
@@ -81,7 +83,7 @@ export function CreateBusinessScreen(): ReactElement {
           control={control}
           name="adminName"
           kind="name"
-          label={t('settings:profile.name')}
+          label={t('create.adminName')}
         />
         <ThresholdField control={control} name="threshold" />
       </Card>

@@ -28,7 +28,7 @@ function acceptNewBusiness(api: FakeApi, otherMemberships = []) {
 
 async function submitForm(businessName = 'Patil Events') {
   await fillField('Business name', businessName);
-  await fillField('Your name', 'Sunil Patil');
+  await fillField('Your name (optional)', 'Sunil Patil');
   await pressButton('Create business');
 }
 
@@ -50,6 +50,17 @@ test('a new business has a threshold of 500 and opens Home', async () => {
     admin_name: 'Sunil Patil',
     default_threshold: '500.00',
   });
+});
+
+test("the admin's own name is optional", async () => {
+  const {api} = await renderWithoutBusiness();
+  acceptNewBusiness(api);
+  await fillField('Business name', 'Patil Events');
+
+  await pressButton('Create business');
+
+  await waitForRoute('Home');
+  expect(api.getRequests('POST /organizations')[0].body.admin_name).toBeNull();
 });
 
 test('a name of one character is blocked', async () => {
