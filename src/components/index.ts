@@ -11,6 +11,7 @@ export {Text} from './basics/Text';
 export {TextLink} from './basics/TextLink';
 export {Touchable} from './basics/Touchable';
 export {useIsLargeText} from './basics/useIsLargeText';
+export {useIsShortWindow} from './basics/useIsShortWindow';
 export {useSingleFlight} from './basics/useSingleFlight';
 
 export {Banner, OfflineBanner} from './feedback/Banner';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {spacing, type Tone} from '../../theme';
 import {IconAvatar} from '../basics/Avatar';
@@ -8,9 +8,7 @@ import {Button, type Action} from '../basics/Button';
 import {Card} from '../basics/Card';
 import type {IconName} from '../basics/Icon';
 import {Text} from '../basics/Text';
-
-/** In a shorter window the full-size icon and padding push the action out of view. */
-const MIN_FULL_SIZE_HEIGHT = 640;
+import {useIsShortWindow} from '../basics/useIsShortWindow';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -27,7 +25,7 @@ export function EmptyState({
   action,
   tone,
 }: EmptyStateProps): ReactElement {
-  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const isCompact = useIsShortWindow();
   return (
     <Card style={[styles.card, isCompact && styles.compactCard]}>
       <IconAvatar icon={icon} tone={tone} size={isCompact ? 56 : 96} />

@@ -91,13 +91,11 @@ export function useToast(): ShowToast {
 const useStyles = makeStyles(({colors}) => ({
   container: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    alignItems: 'center',
+    left: spacing.xs,
+    right: spacing.xs,
     pointerEvents: 'none',
   },
   toast: {
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -61,7 +61,12 @@ export const reports = {
     owedToEmployee: 'The business owes them {{amount}}',
     wasOwed: 'The business owed {{amount}} on {{date}}',
     employees: 'Left with each employee',
-    givenAndSpent: 'Given {{given}} · Spent {{spent}}',
+    line: {
+      opening: 'Had {{amount}}',
+      given: 'Given {{amount}}',
+      returned: 'Returned {{amount}}',
+      spent: 'Spent {{amount}}',
+    },
     emptyTitle: 'Nothing to show yet',
     emptyMessage:
       'A statement appears here once you add an employee and give them cash.',

@@ -96,7 +96,7 @@ export const review = {
       amount_and_date: 'Same employee, amount and date',
     },
     notice: {
-      photo: 'Same photo as another {{amount}} ({{date}})',
+      photo: 'Same photo as a {{amount}} expense ({{date}})',
       amount_and_date: 'Another {{amount}} on the same day',
     },
     showMore: 'Show {{hiddenCount}} more',

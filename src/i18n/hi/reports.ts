@@ -63,7 +63,12 @@ export const reports: typeof english = {
     owedToEmployee: 'बिज़नेस को इनके {{amount}} देने हैं',
     wasOwed: '{{date}} को बिज़नेस पर {{amount}} बाकी थे',
     employees: 'किसके पास कितना बचा',
-    givenAndSpent: 'दिया {{given}} · खर्च {{spent}}',
+    line: {
+      opening: 'शुरू में {{amount}}',
+      given: 'दिया {{amount}}',
+      returned: 'लौटाया {{amount}}',
+      spent: 'खर्च {{amount}}',
+    },
     emptyTitle: 'अभी कोई हिसाब नहीं है',
     emptyMessage: 'कर्मचारी जोड़कर उन्हें कैश देंगे, तो हिसाब यहाँ दिखेगा।',
   },

@@ -8,6 +8,7 @@ import {
   CardSkeleton,
   EmptyState,
   SkeletonGroup,
+  useIsShortWindow,
 } from '../../components';
 import {TimelineList} from '../../components/timeline';
 import {useDrafts, useLoadState, useOwnTimeline} from '../../hooks';
@@ -22,6 +23,7 @@ export function EmployeeHomeScreen(): ReactElement {
   const dashboardQuery = useLoadState(useGetEmployeeDashboardQuery());
   const timelineQuery = useOwnTimeline();
   const drafts = useDrafts();
+  const isShortWindow = useIsShortWindow();
   useReopenInterruptedForm();
   const dashboard = dashboardQuery.data;
   const errorMessage =
@@ -34,6 +36,12 @@ export function EmployeeHomeScreen(): ReactElement {
     !timelineQuery.hasNextPage &&
     !!timelineQuery.data?.length &&
     timelineQuery.data.every(({type}) => type === 'cash');
+  const noExpenses = {
+    icon: 'receipt-text-outline',
+    title: t('home.emptyTitle'),
+    message: t('home.emptyMessage'),
+  } as const;
+  const noExpensesBanner = <Banner tone="primary" {...noExpenses} />;
 
   return (
     <TimelineList
@@ -50,23 +58,10 @@ export function EmployeeHomeScreen(): ReactElement {
           {dashboard && <CashSummaryCard dashboard={dashboard} />}
           <SyncProblemBanner drafts={drafts} />
           {dashboard && <CashActions dashboard={dashboard} />}
-          {hasOnlyCashEntries && (
-            <Banner
-              tone="primary"
-              icon="receipt-text-outline"
-              title={t('home.emptyTitle')}
-              message={t('home.emptyMessage')}
-            />
-          )}
+          {hasOnlyCashEntries && noExpensesBanner}
         </>
       }
-      empty={
-        <EmptyState
-          icon="receipt-text-outline"
-          title={t('home.emptyTitle')}
-          message={t('home.emptyMessage')}
-        />
-      }
+      empty={isShortWindow ? noExpensesBanner : <EmptyState {...noExpenses} />}
       fab={{
         icon: 'plus',
         label: t('actions.add'),

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {
   Banner,
   Button,
+  OfflineBanner,
   QueryPlaceholder,
   RowsSkeleton,
   Screen,
@@ -50,7 +51,7 @@ export function SubscribeScreen({
       )}
       {canBuy && (
         <Button
-          label={t(isOnline ? 'subscribe' : 'offline')}
+          label={t('subscribe')}
           disabled={!isOnline}
           onPress={() => buy(productId)}
         />
@@ -65,6 +66,7 @@ export function SubscribeScreen({
 
   return (
     <Screen footer={actions}>
+      {canBuy && !isOnline && <OfflineBanner message={t('offline')} />}
       {retryVerification && !isActive ? (
         <>
           <Banner

@@ -40,6 +40,16 @@ test('adds up every employee for an admin', async () => {
   );
 });
 
+test("an employee's row names each amount behind what is left", async () => {
+  await renderScreen('Statement', {}, TEAM_OPTIONS);
+
+  expect(
+    await screen.findByText(
+      'Had ₹100 · Given ₹2,000 · Returned ₹100 · Spent ₹2,450.50',
+    ),
+  ).toBeOnTheScreen();
+});
+
 test('gives every control a role and a label', async () => {
   await renderScreen('Statement', {}, TEAM_OPTIONS);
 
