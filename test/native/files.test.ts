@@ -30,6 +30,19 @@ describe('documents', () => {
     expect(await files.getDocumentUri('a.jpg')).toBe(`file://${DOCUMENT_PATH}`);
   });
 
+  test('a document survives a purge of the cache directory', async () => {
+    storeFile('/app/caches/picked.jpg', 'photo');
+    await files.copyToDocuments('file:///app/caches/picked.jpg', 'a.jpg');
+
+    for (const path of storedFiles.keys()) {
+      if (path.startsWith('/app/caches/')) {
+        storedFiles.delete(path);
+      }
+    }
+
+    expect(await files.getDocumentUri('a.jpg')).toBe(`file://${DOCUMENT_PATH}`);
+  });
+
   test('copying a document onto itself keeps it', async () => {
     storeFile(DOCUMENT_PATH, 'photo');
 

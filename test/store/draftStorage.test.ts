@@ -25,6 +25,18 @@ describe('storage', () => {
     ]);
   });
 
+  test('a photo is sent from the documents directory, not from its temporary file', async () => {
+    const {platform, reconnect, relaunch} =
+      await saveDraftsOffline(buildDraftInput());
+
+    await relaunch();
+    await reconnect();
+
+    expect(platform.files.createUploadPart.mock.calls).toEqual([
+      [expect.stringContaining('file:///documents/')],
+    ]);
+  });
+
   test('a photo is found after an update moves the documents directory', async () => {
     const {platform, reconnect, relaunch} =
       await saveDraftsOffline(buildDraftInput());
